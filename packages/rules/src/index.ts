@@ -2,6 +2,7 @@ export * from './account';
 export * from './days';
 export * from './fields';
 export * from './ids';
+export * from './import-rows';
 export * from './limits';
 export * from './merge';
 export * from './names';

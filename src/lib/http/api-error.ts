@@ -1,0 +1,11 @@
+/** A refusal, which `route` sends as `{ code, message }`. A 429 gives `retryAfterSeconds`. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly extra: { retryAfterSeconds?: number; body?: object } = {},
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,3 @@
+export { ApiError } from './api-error';
+export { readBody } from './read-body';
+export { route, type RouteHandler } from './route';

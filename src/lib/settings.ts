@@ -1,0 +1,37 @@
+import path from 'node:path';
+
+import { describeInvalid } from '@qr-attendance/rules';
+import * as z from 'zod';
+
+const PORT_MESSAGE = 'Must be a number from 0 to 65535';
+
+const environment = z.object({
+  PORT: z.coerce
+    .number(PORT_MESSAGE)
+    .int(PORT_MESSAGE)
+    .min(0, PORT_MESSAGE)
+    .max(65535, PORT_MESSAGE)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z
+    .string()
+    .default('data')
+    .transform((folder) => path.resolve(folder)),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Must look like postgresql://user:password@host/database')
+    .optional(),
+  AUTH_SECRET: z.string().min(32, 'Use at least 32 characters').optional(),
+  SMTP_URL: z.string().optional(),
+  MAIL_FROM: z.string().optional(),
+});
+
+export type Settings = z.output<typeof environment>;
+
+/** Throws one line that names the variable at fault. An empty variable counts as unset. */
+export function readSettings(env: Record<string, string | undefined> = process.env): Settings {
+  const given = Object.entries(env).filter(([, value]) => value);
+  const parsed = environment.safeParse(Object.fromEntries(given));
+  if (!parsed.success) throw new Error(describeInvalid(parsed.error));
+  return parsed.data;
+}
