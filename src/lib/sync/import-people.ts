@@ -1,0 +1,71 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import {
+  judgeImportRows,
+  limits,
+  QR_TOKEN_BYTES,
+  qrTokenFrom,
+  TOO_MANY_ROWS_MESSAGE,
+  type ImportReply,
+  type ImportRequest,
+  type JudgedRow,
+  type Participant,
+} from '@qr-attendance/rules';
+
+import { ApiError } from '@/lib/http';
+
+import { underLedgerLock } from './ledger';
+import { UNKNOWN_ROOM } from './refusals';
+import { noRows } from './tables';
+import { writeRows } from './write-rows';
+
+function newParticipants(roomId: string, rows: JudgedRow[]): Participant[] {
+  const now = new Date().toISOString();
+  const random = randomBytes(rows.length * QR_TOKEN_BYTES);
+  return rows.map(({ name, externalId }, index) => ({
+    id: randomUUID(),
+    roomId,
+    name,
+    externalId,
+    notes: null,
+    qrToken: qrTokenFrom(random.subarray(index * QR_TOKEN_BYTES, (index + 1) * QR_TOKEN_BYTES)),
+    active: true,
+    activeUpdatedAt: now,
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+  }));
+}
+
+/** Adds a spreadsheet's people to a room, once for each `id`. */
+export async function importPeople(
+  ownerId: string,
+  { id, roomId, rows }: ImportRequest,
+): Promise<ImportReply> {
+  if (rows.length > limits.importRows)
+    throw new ApiError(400, 'too_many_rows', TOO_MANY_ROWS_MESSAGE);
+
+  return underLedgerLock(ownerId, async (tx, ledger) => {
+    const select = { added: true, skipped: true };
+    const answered = await tx.import.findUnique({ where: { ownerId_id: { ownerId, id } }, select });
+    if (answered) return answered;
+    if ((await tx.room.count({ where: { id: roomId, ownerId, deletedAt: null } })) === 0)
+      throw new ApiError(UNKNOWN_ROOM.status, UNKNOWN_ROOM.code, UNKNOWN_ROOM.message);
+
+    const inRoom = await tx.participant.findMany({
+      where: { ownerId, roomId, externalId: { not: null } },
+      select: { externalId: true },
+    });
+    const judged = judgeImportRows(
+      rows,
+      inRoom.map((person) => person.externalId),
+    );
+    const participants = newParticipants(
+      roomId,
+      judged.filter((row) => !row.skip),
+    );
+    await writeRows(tx, ownerId, ledger, { ...noRows(), participants });
+    const added = participants.length;
+    return tx.import.create({ data: { ownerId, id, added, skipped: rows.length - added }, select });
+  });
+}

@@ -1,0 +1,144 @@
+import {
+  markKeyOf,
+  roomIdOf,
+  sessionIdOf,
+  sessionKeyOf,
+  type Change,
+  type MarkKey,
+  type SessionKey,
+} from '@qr-attendance/rules';
+
+import type { Transaction } from '@/lib/database';
+
+import { asJsonArray, Statement } from './statement';
+import { selectList, tables, type Kind, type Stored } from './tables';
+
+/** What the database holds of the rows that a batch names, each by its key. */
+export type KnownRows = {
+  /** Any account's. */
+  rooms: Map<string, Stored['rooms']>;
+  /** Those that the batch edits. */
+  participants: Map<string, Stored['participants']>;
+  /** The room of each participant named, or null for another account's. */
+  roomOfParticipant: Map<string, string | null>;
+  takenTokens: Set<string>;
+  sessions: Map<string, Stored['sessions']>;
+  marks: Map<string, Stored['marks']>;
+  correctionOwners: Map<string, string>;
+  liveRooms: number;
+  /** Derived once for each session named, stored or not. */
+  sessionId: (session: SessionKey) => string;
+};
+
+type Found = {
+  rooms?: Stored['rooms'][];
+  participants?: Stored['participants'][];
+  homes?: { id: string; roomId: string | null }[];
+  tokens?: { qrToken: string }[];
+  sessions?: Stored['sessions'][];
+  marks?: Stored['marks'][];
+  corrections?: { id: string; ownerId: string }[];
+  liveRooms?: number;
+};
+
+function rememberSessionIds(): KnownRows['sessionId'] {
+  const ids = new Map<string, string>();
+  return (session) => {
+    const key = sessionKeyOf(session);
+    const id = ids.get(key) ?? sessionIdOf(session);
+    ids.set(key, id);
+    return id;
+  };
+}
+
+function keysNamed(changes: Change[], sessionId: KnownRows['sessionId']): Keys {
+  const keys: Keys = {
+    rooms: new Set(),
+    edited: new Set(),
+    participants: new Set(),
+    tokens: new Set(),
+    sessions: new Set(),
+    corrections: new Set(),
+    marks: [],
+  };
+  for (const change of changes) {
+    keys.rooms.add(roomIdOf(change));
+    const { entity, row } = change;
+    if (entity === 'participant') {
+      keys.edited.add(row.id);
+      keys.participants.add(row.id);
+      keys.tokens.add(row.qrToken);
+    }
+    if ('date' in row) keys.sessions.add(sessionId(row));
+    if ('participantId' in row) keys.participants.add(row.participantId);
+    if (entity === 'mark') keys.marks.push(row);
+    if (entity === 'correction') keys.corrections.add(row.id);
+  }
+  return keys;
+}
+
+type Keys = Record<
+  'rooms' | 'edited' | 'participants' | 'tokens' | 'sessions' | 'corrections',
+  Set<string>
+> & { marks: MarkKey[] };
+
+/** Reads, in one statement, all that is needed to judge and merge `changes`. */
+export async function readKnownRows(
+  tx: Transaction,
+  ownerId: string,
+  changes: Change[],
+): Promise<KnownRows> {
+  const sessionId = rememberSessionIds();
+  const keys = keysNamed(changes, sessionId);
+  const statement = new Statement();
+  const owner = statement.bind(ownerId, 'text');
+  const parts: string[] = [];
+
+  // LIMIT keeps each lookup an index probe, whatever the planner believes of the table's size.
+  function lookUp(
+    as: keyof Found,
+    kind: Kind,
+    by: Record<string, string[]>,
+    select = selectList(kind),
+  ): void {
+    const columns = Object.entries(by);
+    if (columns[0][1].length === 0) return;
+    const types: Record<string, string> = tables[kind].columns;
+    const arrays = columns.map(([column, values]) => statement.bind(values, `${types[column]}[]`));
+    const match = columns.map(([column], index) => `"${column}" = k${index}`).join(' AND ');
+    const query = `SELECT t.* FROM unnest(${arrays}) k(${columns.map((_, index) => `k${index}`)}),
+      LATERAL (SELECT ${select} FROM ${tables[kind].name} WHERE ${match} LIMIT 1) t`;
+    parts.push(`${asJsonArray(query)} AS ${as}`);
+  }
+
+  lookUp('rooms', 'rooms', { id: [...keys.rooms] });
+  lookUp('participants', 'participants', { id: [...keys.edited] });
+  lookUp(
+    'homes',
+    'participants',
+    { id: [...keys.participants] },
+    `id, CASE WHEN "ownerId" = ${owner} THEN "roomId" END AS "roomId"`,
+  );
+  lookUp('tokens', 'participants', { qrToken: [...keys.tokens] }, '"qrToken"');
+  lookUp('sessions', 'sessions', { id: [...keys.sessions] });
+  lookUp('marks', 'marks', {
+    sessionId: keys.marks.map(sessionId),
+    participantId: keys.marks.map((mark) => mark.participantId),
+  });
+  lookUp('corrections', 'corrections', { id: [...keys.corrections] }, 'id, "ownerId"');
+  parts.push(`(SELECT count(*)::int FROM "Room"
+    WHERE "ownerId" = ${owner} AND "deletedAt" IS NULL) AS "liveRooms"`);
+
+  const found = await statement.firstRow<Found>(tx, `SELECT ${parts}`);
+  return {
+    rooms: new Map(found.rooms?.map((row) => [row.id, row])),
+    participants: new Map(found.participants?.map((row) => [row.id, row])),
+    roomOfParticipant: new Map(found.homes?.map((row) => [row.id, row.roomId])),
+    takenTokens: new Set(found.tokens?.map((row) => row.qrToken)),
+    sessions: new Map(found.sessions?.map((row) => [sessionKeyOf(row), row])),
+    marks: new Map(found.marks?.map((row) => [markKeyOf(row), row])),
+    correctionOwners: new Map(found.corrections?.map((row) => [row.id, row.ownerId])),
+    liveRooms: found.liveRooms ?? 0,
+    sessionId,
+  };
+}

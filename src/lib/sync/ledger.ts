@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+import { database, type Transaction } from '@/lib/database';
+import { ApiError } from '@/lib/http';
+
+/** A point in an account's history. Revisions compare only within one generation. */
+export type Position = { generation: string; revision: number };
+
+const TRIES = 5;
+const UNIQUE_VIOLATION = '23505';
+const DEADLOCK = '40P01';
+
+/** Another account took an id between the read and the write. */
+export class IdTaken extends Error {}
+
+/** The account was deleted after the request's token was checked. */
+export function accountGone(): ApiError {
+  return new ApiError(401, 'signed_out', 'Sign in again');
+}
+
+function lostARace(error: unknown): boolean {
+  type RawQueryError = { meta?: { driverAdapterError?: { cause?: { originalCode?: string } } } };
+  const code = (error as RawQueryError).meta?.driverAdapterError?.cause?.originalCode;
+  return error instanceof IdTaken || code === UNIQUE_VIOLATION || code === DEADLOCK;
+}
+
+/** Where the account stands, or undefined before its first sync. */
+export async function readLedger(ownerId: string): Promise<Position | undefined> {
+  const [ledger] = await database().$queryRaw<Position[]>`
+    SELECT generation, revision FROM "Ledger" WHERE "ownerId" = ${ownerId}`;
+  return ledger;
+}
+
+async function lockLedger(tx: Transaction, ownerId: string): Promise<Position> {
+  const [ledger] = await tx.$queryRaw<Position[]>`
+    SELECT generation, revision FROM "Ledger" WHERE "ownerId" = ${ownerId} FOR UPDATE`;
+  if (ledger) return ledger;
+  const [created] = await tx.$queryRaw<Position[]>`
+    INSERT INTO "Ledger" ("ownerId", generation, revision)
+    SELECT id, gen_random_uuid(), 0 FROM "User" WHERE id = ${ownerId} FOR KEY SHARE
+    ON CONFLICT ("ownerId") DO UPDATE SET revision = "Ledger".revision
+    RETURNING generation, revision`;
+  if (!created) throw accountGone();
+  return created;
+}
+
+/**
+ * Runs `work` as one transaction under the account's lock. That lock does not keep other accounts
+ * from an id or a token, so work that loses such a race runs again, and then sees the winner's row.
+ */
+export async function underLedgerLock<Result>(
+  ownerId: string,
+  work: (tx: Transaction, ledger: Position) => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await database().$transaction(async (tx) => work(tx, await lockLedger(tx, ownerId)));
+    } catch (error) {
+      if (tries === TRIES || !lostARace(error)) throw error;
+    }
+  }
+}
+
+export async function renewGeneration(tx: Transaction, ownerId: string): Promise<string> {
+  const generation = randomUUID();
+  await tx.ledger.update({ where: { ownerId }, data: { generation } });
+  return generation;
+}
+
+/** After a restore: every device pulls from the start and sends again what the server lacks. */
+export async function renewGenerations(): Promise<void> {
+  await database().$executeRaw`UPDATE "Ledger" SET generation = gen_random_uuid()`;
+}
