@@ -6,7 +6,10 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 const APP = 'apps/mobile/**';
 const TESTS = ['**/__tests__/**', '**/*.test.*', 'e2e/**', '**/jest.*'];
 
-const resolveFrom = (project) => ({ 'import/resolver': { typescript: { project } } });
+const resolveFrom = (project) => ({
+  'import/resolver': { typescript: { project } },
+  'import/ignore': ['node_modules'],
+});
 
 export default defineConfig([
   globalIgnores([

@@ -22,6 +22,7 @@ const environment = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Must look like postgresql://user:password@host/database')
     .optional(),
   AUTH_SECRET: z.string().min(32, 'Use at least 32 characters').optional(),
+  TRUST_PROXY: z.string().optional(),
   SMTP_URL: z.string().optional(),
   MAIL_FROM: z.string().optional(),
 });

@@ -1,0 +1,42 @@
+// A new version takes over as soon as it is cached whole, but no page is ever reloaded: an open
+// page keeps the code that it has, and its version's files stay cached until it is closed.
+import { clientsClaim } from 'workbox-core';
+import { PrecacheController, PrecacheRoute, type PrecacheEntry } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+declare const self: ServiceWorkerGlobalScope;
+// Filled in by the build.
+declare const FILES: PrecacheEntry[];
+declare const VERSION: string;
+declare const API_FOLDERS: string[];
+
+const CACHE = `app-${VERSION}`;
+
+const precache = new PrecacheController({ cacheName: CACHE });
+precache.precache(FILES);
+void self.skipWaiting();
+clientsClaim();
+
+async function dropUnusedVersions(): Promise<void> {
+  const names = await caches.keys();
+  const pages = await self.clients.matchAll({ includeUncontrolled: true });
+  if (pages.length > 0 || self.registration.installing || self.registration.waiting) return;
+  await Promise.all(names.filter((name) => name !== CACHE).map((name) => caches.delete(name)));
+}
+
+const serveApp = precache.createHandlerBoundToURL('/index.html');
+
+registerRoute(
+  new NavigationRoute(
+    async (navigation) => {
+      await dropUnusedVersions();
+      return serveApp(navigation);
+    },
+    { denylist: [new RegExp(`^/(${API_FOLDERS.join('|')})([/?]|$)`)] },
+  ),
+);
+registerRoute(new PrecacheRoute(precache));
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
+  async ({ request }) => (await caches.match(request, { ignoreVary: true })) ?? fetch(request),
+);

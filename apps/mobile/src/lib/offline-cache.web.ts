@@ -1,0 +1,29 @@
+const LONGEST_WAIT_MS = 10_000;
+
+// Browsers offer service workers on HTTPS and localhost only.
+const workers = !__DEV__ && 'serviceWorker' in navigator ? navigator.serviceWorker : undefined;
+
+/** Starts caching the app, or looks for a newer version. Offline it fails, until the next call. */
+async function refresh(): Promise<ServiceWorkerRegistration | undefined> {
+  try {
+    const registration = await workers?.register('/service-worker.js');
+    if (registration?.active) registration.update().catch(() => {});
+    return registration;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Resolves once a reload would work offline, or when that is not worth waiting for. */
+export async function whenCachedForOffline(): Promise<void> {
+  await Promise.race([
+    refresh().then((registration) => registration && workers?.ready),
+    new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_MS)),
+  ]);
+}
+
+if (workers) {
+  void refresh();
+  window.addEventListener('online', refresh);
+  document.addEventListener('visibilitychange', () => document.hidden || refresh());
+}

@@ -1,0 +1,54 @@
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import { DIST, ROOT, runTool } from '../lib/tools';
+import type { Target } from './stale';
+
+const SHARED_INPUTS = [
+  'src/lib',
+  'packages/rules/src',
+  'prisma',
+  'tsconfig.json',
+  'scripts/targets/server.ts',
+];
+
+// The CommonJS packages in the bundle need `require` for Node's own modules.
+const BANNER = `#!/usr/bin/env node
+const require = process.getBuiltinModule('module').createRequire(import.meta.url);`;
+
+export const prismaClient: Target = {
+  name: 'database client',
+  inputs: ['prisma/*.prisma', 'prisma.config.ts'],
+  output: join(ROOT, 'src/generated'),
+  build: () => runTool('node', ['prisma/generate.mjs']),
+};
+
+export const api: Target = {
+  name: 'API',
+  inputs: ['src/app', 'next.config.ts', ...SHARED_INPUTS],
+  output: join(DIST, 'api'),
+  async build(output) {
+    await runTool('next', ['build'], { env: { NODE_ENV: 'production' } });
+    // `npm pack` drops symlinks.
+    await cp(join(ROOT, '.next/standalone'), output, { recursive: true, dereference: true });
+  },
+};
+
+export const command: Target = {
+  name: 'command',
+  inputs: ['src/host', 'package.json', ...SHARED_INPUTS],
+  output: join(DIST, 'qr-attendance.mjs'),
+  async build(outfile) {
+    await build({
+      entryPoints: [join(ROOT, 'src/host/command.ts')],
+      outfile,
+      bundle: true,
+      platform: 'node',
+      target: 'node20',
+      format: 'esm',
+      banner: { js: BANNER },
+      // PGlite finds its WebAssembly beside its own modules, so it is the package's one dependency.
+      external: ['@electric-sql/pglite'],
+    });
+  },
+};

@@ -1,0 +1,49 @@
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
+
+import type { Settings } from '@/lib/settings';
+
+import { loadApiRoutes } from './api-routes';
+import { clientAddressReader } from './client-address';
+import { API_BUILD, WEB_BUILD } from './installed-files';
+import { replyError } from './reply-error';
+import { setSecurityHeaders } from './security-headers';
+import { serveWebApp } from './web-app';
+
+const topFolder = (pathname: string): string => pathname.split('/')[1];
+
+/** Sends each request to its API route or to the web app. */
+export async function createDispatcher(settings: Settings): Promise<RequestListener> {
+  const clientAddress = clientAddressReader(settings.TRUST_PROXY);
+  const routes = await loadApiRoutes(API_BUILD);
+  const apiFolders = new Set([...routes.keys()].map(topFolder));
+  const webApp = serveWebApp(WEB_BUILD);
+
+  async function dispatch(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    setSecurityHeaders(request, response);
+    const { url = '/', method = 'GET' } = request;
+    const [pathname] = url.split('?');
+    const route = routes.get(pathname);
+    const notFound = (): void => replyError(response, 404, 'not_found', 'No such address');
+
+    if (route?.methods.includes(method)) {
+      request.headers['x-client-address'] = clientAddress(request);
+      await route.handle(request, response);
+    } else if (route) {
+      const allowed = route.methods.join(', ');
+      response.setHeader('Allow', allowed);
+      replyError(response, 405, 'wrong_method', `${pathname} takes ${allowed}`);
+    } else if (['GET', 'HEAD'].includes(method) && !apiFolders.has(topFolder(pathname))) {
+      webApp(request, response, notFound);
+    } else {
+      notFound();
+    }
+  }
+
+  return (request, response) => {
+    dispatch(request, response).catch((error: Error) => {
+      console.error(error.stack);
+      if (response.headersSent) response.destroy();
+      else replyError(response, 500, 'server_error', 'The server failed. Try again.');
+    });
+  };
+}

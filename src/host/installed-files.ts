@@ -1,0 +1,8 @@
+import path from 'node:path';
+
+// This code runs bundled in dist/, in a checkout and in an installed package alike.
+const DIST = import.meta.dirname;
+
+export const API_BUILD = path.join(DIST, 'api');
+export const WEB_BUILD = path.join(DIST, 'web');
+export const MIGRATIONS = path.join(DIST, '../prisma/migrations');
