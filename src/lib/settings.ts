@@ -22,9 +22,15 @@ const environment = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Must look like postgresql://user:password@host/database')
     .optional(),
   AUTH_SECRET: z.string().min(32, 'Use at least 32 characters').optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: 'Must look like smtps://user:password@host:465',
+    })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'Must hold an e-mail address').optional(),
   TRUST_PROXY: z.string().optional(),
-  SMTP_URL: z.string().optional(),
-  MAIL_FROM: z.string().optional(),
 });
 
 export type Settings = z.output<typeof environment>;

@@ -1,0 +1,55 @@
+import { hashPassword, verifyPassword } from 'better-auth/crypto';
+
+import { database, type Transaction } from '@/lib/database';
+import type { ApiError } from '@/lib/http';
+
+import { withAddressLock } from './address-lock';
+import { Attempts, limitReached, type Limit } from './attempts';
+import { MINUTE } from './durations';
+
+export const wrongPasswords: Limit = { kind: 'wrong-password', max: 10, period: 15 * MINUTE };
+
+async function storedHash(tx: Transaction, email: string): Promise<string | undefined> {
+  return (await tx.credential.findFirst({ where: { user: { email } } }))?.password;
+}
+
+async function triesLeft(attempts: Attempts): Promise<number> {
+  const { left, wait } = await attempts.standing();
+  if (wait) throw limitReached('too_many_tries', 'Too many wrong passwords', wait);
+  return left;
+}
+
+async function matchingHash(email: string, password: string): Promise<string | undefined> {
+  const hash = await storedHash(database(), email);
+  if (hash) return (await verifyPassword({ hash, password })) ? hash : undefined;
+  // An unknown address takes as long as a wrong password.
+  await hashPassword(password);
+  return undefined;
+}
+
+/**
+ * Runs `work` under the address's lock if the password is right, and otherwise counts a wrong one
+ * and throws `refusal`. Every route that takes a password shares this one count.
+ */
+export async function withPassword<Result>(
+  { email, password }: { email: string; password: string },
+  refusal: ApiError,
+  work: (tx: Transaction, provenHash: string) => Promise<Result>,
+): Promise<Result> {
+  // Spares the hashing while paused. The check that counts is the one under the lock.
+  await triesLeft(new Attempts(database(), wrongPasswords, email));
+  const provenHash = await matchingHash(email, password);
+
+  return withAddressLock<Result>(email, async (tx) => {
+    const attempts = new Attempts(tx, wrongPasswords, email);
+    const left = await triesLeft(attempts);
+    // The password may have been reset while it was being hashed.
+    if (provenHash && provenHash === (await storedHash(tx, email))) {
+      await attempts.clear();
+      return work(tx, provenHash);
+    }
+    await attempts.record();
+    if (left === 1) await attempts.prolong();
+    return refusal;
+  });
+}
