@@ -8,6 +8,7 @@ export * from './merge';
 export * from './names';
 export * from './ops';
 export * from './qr';
+export * from './report';
 export * from './roll-call';
 export * from './rows';
 export * from './sync-contract';

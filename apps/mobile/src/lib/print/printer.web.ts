@@ -1,0 +1,35 @@
+import type { PrintDocument } from './document';
+
+// Nothing is laid out until the browser prints, which would freeze the page for a long document.
+const PRINT_ONLY = '<style media="screen">body { display: none }</style></head>';
+
+let frame: HTMLIFrameElement | undefined;
+
+/** Drops the last document. Some browsers still read it after `print()` has returned. */
+export function releasePdf(): void {
+  frame?.remove();
+  frame = undefined;
+}
+
+/** Opens the browser's print dialog, from which the PDF can also be saved. */
+export async function printPdf({ title, html }: PrintDocument): Promise<void> {
+  releasePdf();
+  const own = (frame = document.createElement('iframe'));
+  own.title = title;
+  own.tabIndex = -1;
+  own.setAttribute('aria-hidden', 'true');
+  own.setAttribute('sandbox', 'allow-same-origin allow-modals');
+  own.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+  own.srcdoc = html.replace('</head>', PRINT_ONLY);
+  await new Promise((loaded) => {
+    own.onload = loaded;
+    document.body.append(own);
+  });
+  // Browsers name the saved file after the outer page.
+  const pageTitle = document.title;
+  document.title = title;
+  own.contentWindow?.print();
+  document.title = pageTitle;
+}
+
+export const sharePdf = printPdf;

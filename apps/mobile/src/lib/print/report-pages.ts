@@ -1,0 +1,78 @@
+import { displayName, type Report, type ReportRow } from '@qr-attendance/rules';
+
+import { chunksOf, type Orientation } from './document';
+import { lineCount } from './text-fit';
+
+/** In millimetres, except for the type sizes. */
+export const REPORT_LAYOUT = {
+  margin: 10,
+  nameWidth: 64,
+  dateWidth: 5.2,
+  totalWidth: 12.5,
+  headingsHeight: 9,
+  line: 3.6,
+  cellPadding: 0.7,
+  titleLine: 6,
+  titlePoints: 13,
+  textPoints: 8,
+};
+
+const PAPER = {
+  portrait: { width: 190, height: 277, dates: 14 },
+  landscape: { width: 277, height: 190, dates: 31 },
+};
+
+// The line under the title, the headings, the row of totals, the legend, and room for rounding.
+const FIXED_HEIGHT = 7 + REPORT_LAYOUT.headingsHeight + 5.5 + 6 + 4;
+
+/** The columns from `firstDate` for some of the rows. The last rows have the totals under them. */
+export type ReportPage = { firstDate: number; dates: string[]; rows: ReportRow[]; isLast: boolean };
+
+export function rowLabel({ person }: ReportRow): string[] {
+  return person.externalId ? [displayName(person), person.externalId] : [displayName(person)];
+}
+
+function rowHeight(row: ReportRow): number {
+  const { nameWidth, textPoints, line, cellPadding } = REPORT_LAYOUT;
+  const lines = lineCount(rowLabel(row).join(' · '), textPoints, nameWidth - 2.5);
+  return lines * line + 2 * cellPadding + 0.3;
+}
+
+function splitRows(rows: ReportRow[], height: number): ReportRow[][] {
+  const groups: ReportRow[][] = [[]];
+  let used = 0;
+  for (const row of rows) {
+    const needed = rowHeight(row);
+    if (used > 0 && used + needed > height) {
+      groups.push([]);
+      used = 0;
+    }
+    groups[groups.length - 1].push(row);
+    used += needed;
+  }
+  return groups;
+}
+
+/** Everyone for the first dates, then everyone for the next. `notice` goes on every page. */
+export function paginateReport(
+  { dates, rows }: Report,
+  roomName: string,
+  notice: string,
+): { orientation: Orientation; pages: ReportPage[] } {
+  const { titlePoints, titleLine, textPoints, line } = REPORT_LAYOUT;
+  const orientation = dates.length <= PAPER.portrait.dates ? 'portrait' : 'landscape';
+  const paper = PAPER[orientation];
+  const titleHeight = lineCount(roomName, titlePoints, paper.width) * titleLine;
+  const noticeHeight = notice ? lineCount(notice, textPoints, paper.width) * line : 0;
+  const groups = splitRows(rows, paper.height - FIXED_HEIGHT - titleHeight - noticeHeight);
+  const datesPerPage = Math.ceil(dates.length / Math.ceil(dates.length / paper.dates));
+  const pages = chunksOf(dates, datesPerPage).flatMap((chunk, index) =>
+    groups.map((group) => ({
+      firstDate: index * datesPerPage,
+      dates: chunk,
+      rows: group,
+      isLast: group === groups[groups.length - 1],
+    })),
+  );
+  return { orientation, pages };
+}
