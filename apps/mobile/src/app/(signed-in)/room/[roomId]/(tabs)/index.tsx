@@ -1,0 +1,42 @@
+import { searchPeople } from '@qr-attendance/rules';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { NobodyPanel } from '@/components/participants/nobody-panel';
+import { useRoom } from '@/components/rooms/room-context';
+import { RoomTabPage } from '@/components/rooms/room-tab-page';
+import { Heading } from '@/components/ui/app-text';
+import { Row } from '@/components/ui/row';
+import { SearchBox } from '@/components/ui/search-box';
+import { StatusLabel } from '@/components/ui/status-label';
+import { plural } from '@/lib/plural';
+import { useInRoom } from '@/lib/store/hooks';
+
+export default function ParticipantsTab(): ReactElement {
+  const room = useRoom();
+  const people = useInRoom(room.id, (contents) => contents.participants());
+  const [query, setQuery] = useState('');
+  return (
+    <RoomTabPage
+      items={searchPeople(people, query)}
+      keyOf={(person) => person.id}
+      renderRow={(person) => (
+        <Row
+          title={person.name}
+          caption={person.externalId}
+          onPress={() => router.push(`/room/${room.id}/participant/${person.id}`)}
+        >
+          {!person.active && <StatusLabel tone="grey" label="Inactive" />}
+        </Row>
+      )}
+      empty={<NobodyPanel roomIsEmpty={people.length === 0} />}
+    >
+      {people.length > 0 && (
+        <>
+          <Heading>{plural(people.length, 'participant')}</Heading>
+          <SearchBox value={query} onChange={setQuery} />
+        </>
+      )}
+    </RoomTabPage>
+  );
+}

@@ -1,0 +1,18 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RoomContext } from '@/components/rooms/room-context';
+import { MissingPage } from '@/components/shell/missing-page';
+import { screenOptions, sheetOptions } from '@/components/shell/screen-options';
+import { useInRoom } from '@/lib/store/hooks';
+
+export default function RoomLayout(): ReactElement {
+  const { roomId } = useLocalSearchParams<{ roomId: string }>();
+  const room = useInRoom(roomId, (contents) => contents.room);
+  if (!room || room.deletedAt) return <MissingPage what="room" />;
+  return (
+    <RoomContext key={room.id} value={room}>
+      <Stack screenOptions={{ ...screenOptions, ...sheetOptions }} />
+    </RoomContext>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { useRoom } from '@/components/rooms/room-context';
+import { RoomEditor } from '@/components/rooms/room-editor';
+
+export default function EditRoomScreen(): ReactElement {
+  return <RoomEditor room={useRoom()} />;
+}

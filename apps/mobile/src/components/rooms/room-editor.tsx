@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { ROOM_LIMIT_MESSAGE, roomForm, type Room } from '@qr-attendance/rules';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { InputField } from '@/components/ui/input-field';
+import { Notice } from '@/components/ui/notice';
+import { Page } from '@/components/ui/page';
+import { leaveTo } from '@/components/ui/page-heading';
+import { Panel } from '@/components/ui/panel';
+import { toastOnSave } from '@/components/ui/toast';
+import { useEditorExit } from '@/components/ui/use-editor-exit';
+import { useWorkspace } from '@/lib/account/hooks';
+
+import { confirmRoomDeletion } from './confirm-room-deletion';
+import { useCanAddRoom } from './use-can-add-room';
+
+/** Without `room`, it makes a new one. */
+export function RoomEditor({ room }: { room?: Room }): ReactElement {
+  const workspace = useWorkspace();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(roomForm),
+    defaultValues: { name: room?.name ?? '', description: room?.description ?? '' },
+  });
+  const exit = useEditorExit(formState.isDirty);
+  const atLimit = !useCanAddRoom() && !room;
+  const parent = room ? (`/room/${room.id}` as const) : '/';
+
+  const save = handleSubmit(async (form) => {
+    if (atLimit) return;
+    const { actions } = workspace;
+    const saving: Promise<unknown> = room
+      ? actions.editRoom(room.id, form)
+      : actions.createRoom(form);
+    if (await toastOnSave(saving, 'Room saved')) exit(() => leaveTo(parent));
+  });
+
+  async function remove(roomId: string): Promise<void> {
+    if (await confirmRoomDeletion(workspace, roomId)) router.dismissTo('/');
+  }
+
+  return (
+    <Page narrow overline="Room" title={room ? 'Edit room' : 'New room'} closeTo={parent}>
+      {atLimit && <Notice tone="amber" title={ROOM_LIMIT_MESSAGE} />}
+      <Panel>
+        <InputField
+          control={control}
+          name="name"
+          label="Name"
+          autoFocus={!room}
+          onSubmitEditing={() => save()}
+        />
+        <InputField
+          control={control}
+          name="description"
+          label="Description"
+          hint="Optional"
+          multiline
+        />
+      </Panel>
+      <Button label="Save" disabled={atLimit} busy={formState.isSubmitting} onPress={save} />
+      {room && <Button look="danger" label="Delete" onPress={() => remove(room.id)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { SyncBanners } from '@/components/sync/sync-banners';
+import { Button } from '@/components/ui/button';
+import { ListPage } from '@/components/ui/page';
+import { Shortcuts, type Shortcut } from '@/components/ui/shortcuts';
+import { useWorkspace } from '@/lib/account/hooks';
+
+import { useRoom } from './room-context';
+
+type Props<Item> = Omit<ComponentProps<typeof ListPage<Item>>, 'title'>;
+
+function RoomActions({ roomId }: { roomId: string }): ReactElement {
+  const shortcuts: Shortcut[] = [
+    {
+      label: 'Add participant',
+      icon: UserPlus,
+      tone: 'blue',
+      onPress: () => router.push(`/room/${roomId}/participant/new`),
+    },
+    {
+      label: 'Import',
+      icon: FileUp,
+      tone: 'green',
+      onPress: () => router.push(`/room/${roomId}/import`),
+    },
+    {
+      label: 'Print QR sheet',
+      icon: Printer,
+      tone: 'amber',
+      onPress: () => router.push(`/room/${roomId}/print`),
+    },
+    {
+      label: 'Edit room',
+      icon: Pencil,
+      tone: 'grey',
+      onPress: () => router.push(`/room/${roomId}/edit`),
+    },
+  ];
+  return (
+    <>
+      <Button
+        label="Take attendance"
+        icon={ScanLine}
+        onPress={() => router.push(`/room/${roomId}/scan`)}
+      />
+      <Shortcuts shortcuts={shortcuts} />
+    </>
+  );
+}
+
+/** One tab of Room detail: the room's heading and actions, then the tab's own content. */
+export function RoomTabPage<Item>({ children, ...list }: Props<Item>): ReactElement {
+  const room = useRoom();
+  const { sync } = useWorkspace();
+  return (
+    <ListPage
+      overline="Room"
+      title={room.name}
+      subtitle={room.description}
+      backTo="/"
+      onRefresh={() => sync.now()}
+      {...list}
+    >
+      <SyncBanners />
+      <RoomActions roomId={room.id} />
+      {children}
+    </ListPage>
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { MessagePanel } from '@/components/ui/panel';
+
+export function MissingPage({ what }: { what: string }): ReactElement {
+  return (
+    <Page narrow title="Not found">
+      <MessagePanel
+        icon={SearchX}
+        title={`This ${what} is not here`}
+        hint="It may have been deleted, or not have reached this device yet."
+      >
+        <Button small look="soft" label="Go to Rooms" onPress={() => router.dismissTo('/')} />
+      </MessagePanel>
+    </Page>
+  );
+}

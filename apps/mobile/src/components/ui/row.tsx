@@ -1,0 +1,93 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, size, space, tint } from '@/constants/theme';
+
+import { AppText } from './app-text';
+import { Tap, type TapProps } from './tap';
+import { useWide } from './use-wide';
+
+type Props = Partial<Omit<TapProps, 'children' | 'style'>> & {
+  title: string;
+  caption?: string | null;
+  /** In place of the title's initial. */
+  icon?: LucideIcon;
+  /** At the right: a status label, a chevron or, in a row without `onPress`, a button. */
+  children?: ReactNode;
+};
+
+/** On a wide screen the caption becomes a second column, and rows read as a table. */
+export function Row({
+  title,
+  caption,
+  icon: Icon,
+  children,
+  onPress,
+  ...props
+}: Props): ReactElement {
+  const wide = useWide();
+  const style = [styles.row, wide && styles.tableRow];
+  const content = (
+    <>
+      <View aria-hidden style={[styles.initial, wide && styles.tableInitial]}>
+        {Icon ? (
+          <Icon color={tint.blue.ink} size={wide ? 16 : 20} />
+        ) : (
+          <AppText kind={wide ? 'label' : 'strong'} ink="blue" allowFontScaling={false}>
+            {[...title][0]?.toUpperCase()}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.words, wide && styles.columns]}>
+        <AppText
+          kind="strong"
+          numberOfLines={2}
+          style={[styles.leftAligned, wide && styles.column]}
+        >
+          {title}
+        </AppText>
+        {caption ? (
+          <AppText kind="caption" ink="grey" style={[styles.leftAligned, wide && styles.column]}>
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={[styles.end, wide && styles.tableEnd]}>{children}</View>
+    </>
+  );
+  return onPress ? (
+    <Tap {...props} onPress={onPress} style={style}>
+      {content}
+    </Tap>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: space.md,
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  tableRow: { minHeight: size.touch, paddingVertical: 0 },
+  initial: {
+    alignItems: 'center',
+    backgroundColor: tint.blue.wash,
+    borderRadius: corner.round,
+    height: size.initial,
+    justifyContent: 'center',
+    width: size.initial,
+  },
+  tableInitial: { height: 28, width: 28 },
+  words: { flex: 1 },
+  leftAligned: { textAlign: 'left' },
+  columns: { alignItems: 'center', flexDirection: 'row', gap: space.lg },
+  column: { flex: 1 },
+  end: { alignItems: 'center', flexDirection: 'row', gap: space.sm, justifyContent: 'flex-end' },
+  tableEnd: { minWidth: 120 },
+});

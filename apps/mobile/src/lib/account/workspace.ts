@@ -1,0 +1,40 @@
+import { newId, randomBytes } from '../device/random';
+import { Actions } from '../store/actions';
+import { openDeviceStorage } from '../store/device-storage';
+import { LocalStore } from '../store/local-store';
+import { watchLink } from '../sync/link-watch';
+import { SyncClient, type Caller } from '../sync/sync-client';
+import { SyncScheduler } from '../sync/sync-scheduler';
+
+/** One account's open data, and the means to change and sync it. */
+export type Workspace = {
+  userId: string;
+  store: LocalStore;
+  actions: Actions;
+  sync: SyncScheduler;
+  /** Calls the server with this account's token, and never with another's. */
+  call: Caller;
+  close: LocalStore['close'];
+};
+
+export async function openWorkspace(userId: string, call: Caller): Promise<Workspace> {
+  const store = await LocalStore.open({
+    storage: openDeviceStorage(userId),
+    clock: () => Date.now(),
+    newId,
+  });
+  const sync = new SyncScheduler(store, new SyncClient(store, call));
+  const stopWatching = watchLink(sync);
+  return {
+    userId,
+    store,
+    actions: new Actions(store, randomBytes),
+    sync,
+    call,
+    close(erase) {
+      stopWatching();
+      sync.stop();
+      return store.close(erase);
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import axios, { isAxiosError, type AxiosResponse } from 'axios';
+import * as z from 'zod';
+
+import { ApiError, NO_CONNECTION } from './api-error';
+
+export const TIMEOUT_MS = 15_000;
+
+export type Call<Reply> = {
+  method?: 'GET' | 'POST' | 'DELETE';
+  path: string;
+  body?: unknown;
+  reply: z.ZodType<Reply>;
+};
+
+const errorBody = z.object({ code: z.string(), message: z.string() });
+
+/** Checks that an answer is our server's, and turns a refusal into an `ApiError`. */
+export function readAnswer<Reply>(
+  reply: z.ZodType<Reply>,
+  { status, data, headers }: Pick<AxiosResponse<unknown>, 'status' | 'data' | 'headers'>,
+): Reply {
+  const answer = {
+    status,
+    body: data,
+    retryAfterSeconds: Number(headers['retry-after']) || undefined,
+  };
+  if (status === 200) {
+    const parsed = reply.safeParse(data);
+    if (parsed.success) return parsed.data;
+  } else {
+    const error = errorBody.safeParse(data).data;
+    if (error) throw new ApiError(error.code, error.message, answer);
+  }
+  const message =
+    status >= 500 && status !== 511
+      ? 'The server is not answering'
+      : 'Another page answered instead of the server. This Wi-Fi may need a sign-in.';
+  throw new ApiError('not_our_server', message, answer);
+}
+
+export async function request<Reply>(
+  server: string,
+  token: string | null,
+  call: Call<Reply>,
+): Promise<Reply> {
+  const answer = await axios
+    .request<unknown>({
+      baseURL: server,
+      url: call.path,
+      method: call.method ?? 'POST',
+      data: call.body,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      timeout: TIMEOUT_MS,
+      transitional: { clarifyTimeoutError: true },
+      validateStatus: null,
+    })
+    .catch((error: unknown) => {
+      throw isAxiosError(error) && error.code === 'ETIMEDOUT'
+        ? new ApiError('timeout', 'The server took too long to answer')
+        : new ApiError('no_connection', NO_CONNECTION);
+    });
+  return readAnswer(call.reply, answer);
+}

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useWorkspace } from '../account/hooks';
+import type { LocalState } from './local-store';
+import type { RoomView } from './room-view';
+import { describeStorageError } from './storage-error';
+
+/** `select` must give a primitive, a row, or one of the views' cached lists: views change in place. */
+export function useLocal<T>(select: (state: LocalState) => T): T {
+  return useStore(useWorkspace().store.state, select);
+}
+
+export function useInRoom<T>(roomId: string, select: (room: RoomView) => T): T {
+  return useLocal(({ view }) => select(view.in(roomId)));
+}
+
+/** Keeps the marks of `dates` in memory while the component is mounted. */
+export function useDays(
+  roomId: string,
+  dates: string[],
+): { loaded: boolean; error: string | null } {
+  const { store } = useWorkspace();
+  const [error, setError] = useState<string | null>(null);
+  const wanted = dates.join();
+  useEffect(() => {
+    const hold = store.holdDays(wanted ? wanted.split(',').map((date) => ({ roomId, date })) : []);
+    hold.loaded.then(
+      () => setError(null),
+      (cause: unknown) => setError(describeStorageError(cause)),
+    );
+    return hold.release;
+  }, [store, roomId, wanted]);
+  const loaded = useInRoom(roomId, ({ days }) => dates.every((date) => days.has(date)));
+  return { loaded, error };
+}

@@ -1,0 +1,21 @@
+/** Each value is written whole or not at all; a call with several keys may stop partway. */
+export interface StorageAccess {
+  keys(prefix: string): Promise<string[]>;
+  getMany(keys: string[]): Promise<(string | null)[]>;
+  setMany(entries: [key: string, value: string][]): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+/** One account's share of the device's key-value storage. */
+export interface DeviceStorage {
+  /**
+   * Runs `work` while nobody else, in any tab, uses the storage. `work` may await only its
+   * `access`. With `flush`, the promise resolves once the writes would survive a power cut.
+   */
+  exclusive<T>(
+    work: (access: StorageAccess) => Promise<T>,
+    options?: { flush: boolean },
+  ): Promise<T>;
+  /** Tells the other tabs to read the storage again. Absent where only one copy of the app runs. */
+  tabs?: { announce(): void; listen(listener: () => void): void; close(): void };
+}
