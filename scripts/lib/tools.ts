@@ -10,7 +10,7 @@ export const DIST = join(ROOT, 'dist');
 export async function runTool(
   name: string,
   toolArguments: string[],
-  { env, ...options }: SpawnOptions = {},
+  { env, ...options }: Omit<SpawnOptions, 'env'> & { env?: Partial<NodeJS.ProcessEnv> } = {},
 ): Promise<void> {
   const PATH = [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter);
   const tool = spawn(name, toolArguments, {

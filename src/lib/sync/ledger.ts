@@ -68,6 +68,6 @@ export async function renewGeneration(tx: Transaction, ownerId: string): Promise
 }
 
 /** After a restore: every device pulls from the start and sends again what the server lacks. */
-export async function renewGenerations(): Promise<void> {
-  await database().$executeRaw`UPDATE "Ledger" SET generation = gen_random_uuid()`;
+export async function renewGenerations(tx: Transaction = database()): Promise<void> {
+  await tx.$executeRaw`UPDATE "Ledger" SET generation = gen_random_uuid()`;
 }
