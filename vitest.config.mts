@@ -1,10 +1,24 @@
 import { fileURLToPath } from 'node:url';
 
-import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+import { defineConfig, type Plugin, type TestProjectInlineConfiguration } from 'vitest/config';
+
+const fromRoot = (file: string): string =>
+  fileURLToPath(new URL(file, import.meta.url)).replaceAll('\\', '/');
+
+const ownSources: Plugin = {
+  name: 'own-sources',
+  enforce: 'pre',
+  resolveId(source, importer) {
+    if (!source.startsWith('@/')) return null;
+    const folder = importer?.startsWith(fromRoot('apps/mobile/')) ? 'apps/mobile/src' : 'src';
+    return this.resolve(fromRoot(folder + source.slice(1)), importer);
+  },
+};
 
 function project(name: string, sources: string, postgresUrl = ''): TestProjectInlineConfiguration {
   return {
-    resolve: { alias: { '@': fileURLToPath(new URL(sources, import.meta.url)) } },
+    // `@/` means each file's own project, so one test can join the app's code to the server's.
+    plugins: [ownSources],
     test: {
       name,
       include: [`${sources}/**/__tests__/*.test.ts`],

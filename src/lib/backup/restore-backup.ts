@@ -5,7 +5,7 @@ import { createGunzip } from 'node:zlib';
 import split from 'split2';
 
 import { database, type Transaction } from '@/lib/database';
-import { renewGenerations } from '@/lib/sync/ledger';
+import { renewGenerations } from '@/lib/sync/generation';
 
 import {
   appliedMigrations,

@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
+import { signedOut } from '@/lib/accounts/tokens';
 import { database, type Transaction } from '@/lib/database';
-import { ApiError } from '@/lib/http';
 
 /** A point in an account's history. Revisions compare only within one generation. */
 export type Position = { generation: string; revision: number };
@@ -12,11 +10,6 @@ const DEADLOCK = '40P01';
 
 /** Another account took an id between the read and the write. */
 export class IdTaken extends Error {}
-
-/** The account was deleted after the request's token was checked. */
-export function accountGone(): ApiError {
-  return new ApiError(401, 'signed_out', 'Sign in again');
-}
 
 function lostARace(error: unknown): boolean {
   type RawQueryError = { meta?: { driverAdapterError?: { cause?: { originalCode?: string } } } };
@@ -40,7 +33,8 @@ async function lockLedger(tx: Transaction, ownerId: string): Promise<Position> {
     SELECT id, gen_random_uuid(), 0 FROM "User" WHERE id = ${ownerId} FOR KEY SHARE
     ON CONFLICT ("ownerId") DO UPDATE SET revision = "Ledger".revision
     RETURNING generation, revision`;
-  if (!created) throw accountGone();
+  // The account was deleted after the request's token was checked.
+  if (!created) throw signedOut();
   return created;
 }
 
@@ -59,15 +53,4 @@ export async function underLedgerLock<Result>(
       if (tries === TRIES || !lostARace(error)) throw error;
     }
   }
-}
-
-export async function renewGeneration(tx: Transaction, ownerId: string): Promise<string> {
-  const generation = randomUUID();
-  await tx.ledger.update({ where: { ownerId }, data: { generation } });
-  return generation;
-}
-
-/** After a restore: every device pulls from the start and sends again what the server lacks. */
-export async function renewGenerations(tx: Transaction = database()): Promise<void> {
-  await tx.$executeRaw`UPDATE "Ledger" SET generation = gen_random_uuid()`;
 }

@@ -1,8 +1,8 @@
 import { limits } from '@qr-attendance/rules';
 
+import { signedOut } from '@/lib/accounts/tokens';
 import { database } from '@/lib/database';
 
-import { accountGone } from './ledger';
 import { asJsonArray, Statement } from './statement';
 import { kinds, noRows, selectList, tables, type StoredRows } from './tables';
 
@@ -40,7 +40,7 @@ export async function pullPage(ownerId: string, seen: number, reached: number): 
       SELECT revision AS latest, ${end} AS "end" FROM "Ledger" WHERE "ownerId" = ${owner})
     SELECT latest, "end", ${lists} FROM page`,
   );
-  if (!page) throw accountGone();
+  if (!page) throw signedOut();
   const { latest, end: last, ...changes } = page;
   return { changes, end: last, latest };
 }

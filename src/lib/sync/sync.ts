@@ -5,8 +5,9 @@ import { ApiError } from '@/lib/http';
 
 import { Batch, type Owner } from './batch';
 import { revisionSeen, writeCursor } from './cursor';
+import { renewGeneration } from './generation';
 import { readKnownRows } from './known-rows';
-import { readLedger, renewGeneration, underLedgerLock, type Position } from './ledger';
+import { readLedger, underLedgerLock, type Position } from './ledger';
 import { pullPage, type Page } from './pull';
 import { invalid, ROOM_LIMIT } from './refusals';
 import { writeRows } from './write-rows';
