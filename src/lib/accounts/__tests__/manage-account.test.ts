@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import { POST as sync } from '@/app/sync/route';
+import { database } from '@/lib/database';
+import { withFreshDatabase } from '@/lib/testing/fresh-database';
+import { otherThan } from '@/lib/testing/mailbox';
+
+import { ana, call, inParallel, registered, tally } from './account-calls';
+import { codeFrom, withMailbox } from './with-mailbox';
+
+withFreshDatabase();
+withMailbox();
+
+const change = { currentPassword: ana.password, newPassword: 'battery staple' };
+
+async function addRoom(token: string) {
+  const now = new Date().toISOString();
+  const payload = { name: 'Choir', createdAt: now, updatedAt: now };
+  const op = { id: randomUUID(), entity: 'room', entityId: randomUUID(), op: 'upsert', payload };
+  const response = await sync(
+    new Request('http://localhost/sync', {
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}` },
+      body: JSON.stringify({ ops: [op], cursor: null }),
+    }),
+  );
+  expect((await response.json()).results).toMatchObject([{ status: 200 }]);
+}
+
+function everyRow() {
+  return database().$queryRaw`
+    SELECT tablename::text, query_to_xml(format('TABLE %I', tablename), false, true, '')::text
+    FROM pg_tables WHERE schemaname = current_schema() ORDER BY 1`;
+}
+
+describe('changing the password', () => {
+  it('gives a new token and ends all others', async () => {
+    const token = await registered();
+    const other = (await call('login', ana)).body.token;
+    const { body } = await call('changePassword', { token, ...change });
+    const statuses = await inParallel(3, (n) =>
+      call('me', { token: [body.token, token, other][n] }),
+    );
+    expect(statuses.map(({ status }) => status)).toEqual([200, 401, 401]);
+    expect((await call('login', ana)).status).toBe(401);
+    expect((await call('login', { ...ana, password: change.newPassword })).status).toBe(200);
+  });
+
+  it('changes nothing for a wrong current password', async () => {
+    const token = await registered();
+    const answer = await call('changePassword', { token, ...change, currentPassword: 'guess' });
+    expect(answer).toMatchObject({ status: 403, body: { code: 'wrong_password' } });
+    expect((await call('me', { token })).status).toBe(200);
+    expect((await call('login', ana)).status).toBe(200);
+  });
+});
+
+it('counts guesses through change of password and deletion with those of sign-in', async () => {
+  const token = await registered();
+  const guess = { token, ...change, currentPassword: 'guess', password: 'guess' };
+  const answers = await inParallel(12, (n) => call(n % 2 ? 'changePassword' : 'deleteMe', guess));
+  expect(tally(answers)).toEqual({ wrong_password: 10, too_many_tries: 2 });
+  expect((await call('deleteMe', { token, password: ana.password })).status).toBe(429);
+  expect((await call('login', ana)).status).toBe(429);
+});
+
+it('erases everything about the address on deletion, and nothing else', async () => {
+  const other = await registered({ ...ana, email: 'bo@example.com' });
+  await addRoom(other);
+  await call('verifyRequest', { token: other });
+  const before = await everyRow();
+
+  const token = await registered();
+  await addRoom(token);
+  const code = await codeFrom(() => call('verifyRequest', { token }));
+  await call('verifyConfirm', { token, code: otherThan(code) });
+  await codeFrom(() => call('resetRequest', ana));
+  expect((await call('deleteMe', { token, password: 'guess' })).status).toBe(403);
+  expect(await everyRow()).not.toEqual(before);
+
+  expect((await call('deleteMe', { token, password: ana.password })).body).toEqual({});
+  expect(await everyRow()).toEqual(before);
+  expect((await call('me', { token })).status).toBe(401);
+  expect((await call('register', ana)).status).toBe(200);
+});
