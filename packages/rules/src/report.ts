@@ -61,7 +61,7 @@ export function percentText({ sessions, present }: Tally): string {
 export function buildReport(
   people: Participant[],
   dates: string[],
-  marksOn: (date: string) => ReadonlyMap<string, Pick<Mark, 'status'>>,
+  marksOn: (date: string, index: number) => ReadonlyMap<string, Pick<Mark, 'status'>>,
 ): Report {
   const days = dates.map(marksOn);
   const total = { sessions: 0, present: 0, absent: 0 };

@@ -6,8 +6,6 @@ import { lineCount } from './text-fit';
 /** In millimetres, except for the type sizes. */
 export const REPORT_LAYOUT = {
   margin: 10,
-  nameWidth: 64,
-  dateWidth: 5.2,
   totalWidth: 12.5,
   headingsHeight: 9,
   line: 3.6,
@@ -16,6 +14,9 @@ export const REPORT_LAYOUT = {
   titlePoints: 13,
   textPoints: 8,
 };
+
+const MIN_NAME_WIDTH = 64;
+const MAX_DATE_WIDTH = 9;
 
 const PAPER = {
   portrait: { width: 190, height: 277, dates: 14 },
@@ -32,17 +33,17 @@ export function rowLabel({ person }: ReportRow): string[] {
   return person.externalId ? [displayName(person), person.externalId] : [displayName(person)];
 }
 
-function rowHeight(row: ReportRow): number {
-  const { nameWidth, textPoints, line, cellPadding } = REPORT_LAYOUT;
+function rowHeight(row: ReportRow, nameWidth: number): number {
+  const { textPoints, line, cellPadding } = REPORT_LAYOUT;
   const lines = lineCount(rowLabel(row).join(' · '), textPoints, nameWidth - 2.5);
   return lines * line + 2 * cellPadding + 0.3;
 }
 
-function splitRows(rows: ReportRow[], height: number): ReportRow[][] {
+function splitRows(rows: ReportRow[], nameWidth: number, height: number): ReportRow[][] {
   const groups: ReportRow[][] = [[]];
   let used = 0;
   for (const row of rows) {
-    const needed = rowHeight(row);
+    const needed = rowHeight(row, nameWidth);
     if (used > 0 && used + needed > height) {
       groups.push([]);
       used = 0;
@@ -58,14 +59,17 @@ export function paginateReport(
   { dates, rows }: Report,
   roomName: string,
   notice: string,
-): { orientation: Orientation; pages: ReportPage[] } {
-  const { titlePoints, titleLine, textPoints, line } = REPORT_LAYOUT;
+): { orientation: Orientation; dateWidth: number; pages: ReportPage[] } {
+  const { titlePoints, titleLine, textPoints, line, totalWidth } = REPORT_LAYOUT;
   const orientation = dates.length <= PAPER.portrait.dates ? 'portrait' : 'landscape';
   const paper = PAPER[orientation];
   const titleHeight = lineCount(roomName, titlePoints, paper.width) * titleLine;
   const noticeHeight = notice ? lineCount(notice, textPoints, paper.width) * line : 0;
-  const groups = splitRows(rows, paper.height - FIXED_HEIGHT - titleHeight - noticeHeight);
   const datesPerPage = Math.ceil(dates.length / Math.ceil(dates.length / paper.dates));
+  const gridWidth = paper.width - 4 * totalWidth;
+  const dateWidth = Math.min(MAX_DATE_WIDTH, (gridWidth - MIN_NAME_WIDTH) / datesPerPage);
+  const rowsHeight = paper.height - FIXED_HEIGHT - titleHeight - noticeHeight;
+  const groups = splitRows(rows, gridWidth - datesPerPage * dateWidth, rowsHeight);
   const pages = chunksOf(dates, datesPerPage).flatMap((chunk, index) =>
     groups.map((group) => ({
       firstDate: index * datesPerPage,
@@ -74,5 +78,5 @@ export function paginateReport(
       isLast: group === groups[groups.length - 1],
     })),
   );
-  return { orientation, pages };
+  return { orientation, dateWidth, pages };
 }

@@ -23,7 +23,7 @@ td { white-space: nowrap }
 th:first-child { padding: ${L.cellPadding}mm 1mm; text-align: left }
 thead th { height: ${L.headingsHeight}mm; font-size: 6.5pt; line-height: 2.5mm; padding: 0; white-space: nowrap }
 thead th, .total * { background: #f1f1f3; font-weight: bold }
-.total td { font-size: 6pt }
+.total td:nth-last-child(n + 5) { font-size: 6pt }
 .absent { background: #feecec; font-weight: bold }
 footer { display: flex; justify-content: space-between; padding-top: 2mm; color: #444 }`;
 
@@ -40,10 +40,10 @@ function totalCells(tally: Tally): string {
   return cells([tally.sessions, tally.present, tally.absent, percentText(tally)]);
 }
 
-function headingsHtml(dates: string[], withYear: boolean): string {
+function headingsHtml(dates: string[], dateWidth: number, withYear: boolean): string {
   const days = dates.map((date) => {
     const lines = [...shortDay(date).split(' '), ...(withYear ? [`’${date.slice(2, 4)}`] : [])];
-    return `<th style="width:${L.dateWidth}mm">${lines.join('<br>')}</th>`;
+    return `<th style="width:${dateWidth.toFixed(2)}mm">${lines.join('<br>')}</th>`;
   });
   const totals = TOTAL_HEADINGS.map((text) => `<th style="width:${L.totalWidth}mm">${text}</th>`);
   return `<thead><tr><th>Name</th>${days.join('')}${totals.join('')}</tr></thead>`;
@@ -66,7 +66,7 @@ export async function buildReportSheet(
   progress: Progress = {},
 ): Promise<PrintDocument> {
   const notice = openDates.length > 0 ? leftOutNotice(openDates) : '';
-  const { orientation, pages } = paginateReport(report, roomName, notice);
+  const { orientation, dateWidth, pages } = paginateReport(report, roomName, notice);
   const spansYears = period.from.slice(0, 4) !== period.to.slice(0, 4);
   const count = report.dates.length;
 
@@ -78,7 +78,7 @@ export async function buildReportSheet(
         : `${count} ${count === 1 ? 'session' : 'sessions'}`;
     const rows = page.rows.map((row) => rowHtml(row, page)).join('');
     return `<header><h1>${userText(roomName)}</h1><p>Attendance report · ${periodText(period)} · ${shown}</p></header>
-<table>${headingsHtml(dates, spansYears)}<tbody>${rows}${page.isLast ? totalRowHtml(report, page) : ''}</tbody></table>
+<table>${headingsHtml(dates, dateWidth, spansYears)}<tbody>${rows}${page.isLast ? totalRowHtml(report, page) : ''}</tbody></table>
 <footer><span>P present · A absent · – no mark</span><span>Page ${index + 1} of ${pages.length}</span></footer><p>${notice}</p>`;
   }
 

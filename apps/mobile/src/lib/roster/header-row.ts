@@ -23,7 +23,7 @@ function rolesIn(rows: SheetRow[], index: number): Role[] {
   return rows[index].cells.flatMap((text, column) => {
     const role = roleOf(text);
     const repeats = role && shareOf(others, (row) => cellAt(row, column) === text) > 0.4;
-    return role && !repeats ? [role] : [];
+    return role && role !== 'someoneElsesName' && !repeats ? [role] : [];
   });
 }
 

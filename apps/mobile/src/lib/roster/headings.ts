@@ -17,6 +17,7 @@ export type Role =
   | 'plainId'
   | 'likelyId'
   | 'number'
+  | 'someoneElsesName'
   | 'other';
 
 function wordsOf(text: string): string[] {
@@ -79,7 +80,9 @@ export function roleOf(heading: string): Role | undefined {
   const all = wordsOf(heading);
   const exact = lookUp(all.join(''));
   if (exact) return exact;
-  if (all.some((part) => someoneElse.has(part))) return undefined;
+  if (all.some((part) => someoneElse.has(part))) {
+    return all.map(lookUp).includes('plainName') ? 'someoneElsesName' : undefined;
+  }
   const parts = wordsOf(heading.replace(/[([（].*?[)\]）]/g, ' '));
   return lookUp(parts.join('')) ?? roleBesidePerson(parts) ?? roleMentioned(parts);
 }

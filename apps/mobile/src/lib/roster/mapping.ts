@@ -49,7 +49,7 @@ function namesByHeading(columns: Column[], body: SheetRow[]): Column[] {
 function namesByContent(columns: Column[], body: SheetRow[]): Column[] {
   const candidates = columns.filter(
     (column) =>
-      !column.role &&
+      (!column.role || columns.length === 1) &&
       holdsNames(column) &&
       column.values.length >= body.length / 2 &&
       shareOf(column.values, (text) => /^[A-Z]$/i.test(text)) < 0.5,

@@ -7,7 +7,7 @@ import type { Sheet } from './sheet';
 export type RosterFile = { name: string; sheets: Sheet[] };
 
 /** Null when the organizer closes the picker. */
-export async function pickRosterFile(): Promise<RosterFile | null> {
+export async function pickRosterFile(onPicked: () => void): Promise<RosterFile | null> {
   const { assets } = await getDocumentAsync({
     type: SPREADSHEET_TYPES,
     base64: false,
@@ -15,5 +15,6 @@ export async function pickRosterFile(): Promise<RosterFile | null> {
   });
   const asset = assets?.[0];
   if (!asset) return null;
+  onPicked();
   return { name: asset.name, sheets: await readSheets(await takeBytes(asset)) };
 }

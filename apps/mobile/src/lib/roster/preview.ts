@@ -11,7 +11,7 @@ import type { Entry } from './entries';
 /** The organizer can overrule the last three by ticking the row. */
 export type Reason = SkipReason | 'unticked' | 'name_in_room' | 'not_a_person';
 
-export type Group = 'valid' | 'skipped' | 'duplicate';
+export type Group = 'valid' | 'skipped' | 'duplicate' | 'ignored';
 
 export type PreviewRow = Entry & {
   /** Null for a row that will be added. */
@@ -30,6 +30,7 @@ type Member = Pick<Participant, 'name' | 'externalId'>;
 
 export function groupOf({ reason }: PreviewRow): Group {
   if (reason === null) return 'valid';
+  if (reason === 'not_a_person') return 'ignored';
   return ['id_in_room', 'id_repeated', 'name_in_room'].includes(reason) ? 'duplicate' : 'skipped';
 }
 

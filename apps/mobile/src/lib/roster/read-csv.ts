@@ -82,9 +82,10 @@ function rejoinSpacedCommas(line: Line): Line {
 /** A row with more cells than the header has a comma that was meant as text. */
 function fitToHeader(line: Line, header: Line): Line {
   const width = header.cells.length;
-  if (!line.cells.slice(width).some(Boolean)) return line;
+  if (line.cells.length <= width) return line;
   const rejoined = rejoinSpacedCommas(line);
   if (rejoined.cells.length === width) return rejoined;
+  if (!line.cells.slice(width).some(Boolean)) return line;
   if (width === 1 && !line.cells.some((text) => hasDigit(text) || text.includes('@'))) {
     return withFields(line, [line.fields.join()]);
   }

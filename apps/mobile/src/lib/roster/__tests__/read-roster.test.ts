@@ -158,6 +158,7 @@ describe('refuses', () => {
     ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /Save it as XLSX/],
     ['a table of numbers', '12,13.5\n14,9.25\n', /No column of names/],
     ['only e-mail addresses', 'Email\nken@example.com\nteo@example.com', /No column of names/],
+    ['only parents’ names', 'ID,Mother name\n41,Ute Voigt\n57,Eva Gil', /No column of names/],
     ['an unclosed quote', 'Name,ID\nKen Ito,1\n"Mara Voigt,2\nTeo,3', /Row 3 has a quotation mark/],
     ['a quote that a later row closes', 'Name,ID\n"Ken,1\n"Mara",2', /Row 2 has a quotation mark/],
     ['a comma that shifts the ID', 'Name,ID\nKen Ito,1\nVoigt,Mara,2', /Row 3 has more cells/],
