@@ -9,7 +9,9 @@ type Props = { period: Period; loading: boolean; error: string | null };
 
 export function NoReportPanel({ period, loading, error }: Props): ReactElement {
   if (error) {
-    return <MessagePanel icon={CircleX} ink="red" title="The marks could not be read" hint={error} />;
+    return (
+      <MessagePanel icon={CircleX} ink="red" title="The marks could not be read" hint={error} />
+    );
   }
   if (loading) return <MessagePanel title="Counting" />;
   return (
