@@ -7,20 +7,16 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/row';
 import { StatusLabel } from '@/components/ui/status-label';
 import { color } from '@/constants/theme';
-import { useDays, useLocal } from '@/lib/store/hooks';
+import { useDayCounts } from '@/lib/sessions/use-day-counts';
 
 export function SessionRow({ session }: { session: Session }): ReactElement {
   const { roomId, date } = session;
-  useDays(roomId, [date]);
-  const counts = useLocal(({ view }) => {
-    const day = view.day(session);
-    return day ? `${day.presentCount} present · ${day.marks.size - day.presentCount} absent` : '…';
-  });
+  const { loaded, present, absent } = useDayCounts(session);
   return (
     <Row
       icon={CalendarDays}
       title={longDay(date)}
-      caption={counts}
+      caption={loaded ? `${present} present · ${absent} absent` : '…'}
       onPress={() => router.push(`/room/${roomId}/session/${date}`)}
     >
       {session.status === 'open' && <StatusLabel tone="amber" label="Left open" />}

@@ -1,5 +1,6 @@
 import { displayName, markKeyOf, shortDay, type MarkKey } from '@qr-attendance/rules';
 import { router } from 'expo-router';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -16,14 +17,22 @@ import { hasProblem, waitingLabel } from '@/lib/sync/queue-status';
 
 const NAMED_REVERSALS = 5;
 
-function WaitingBanner(): ReactElement | null {
+type Props = {
+  /** Keeps the banner's place when nothing waits, so that rows do not jump under a finger. */
+  steady?: boolean;
+};
+
+function WaitingBanner({ steady }: Props): ReactElement | null {
   const waiting = useLocal(({ queue }) => waitingLabel(queue));
   const problem = useLocal(hasProblem);
   const connected = useSyncActivity((activity) => activity.connected);
   const open = (): void => router.push('/sync-status');
   if (problem)
     return <Notice tone="red" title="Sync problem" detail={waiting ?? undefined} onPress={open} />;
-  if (!waiting) return null;
+  if (!waiting)
+    return steady ? (
+      <Notice tone="grey" icon={CloudCheck} title="Nothing to send" onPress={open} />
+    ) : null;
   return (
     <Notice tone="blue" icon={connected ? CloudUpload : CloudOff} title={waiting} onPress={open} />
   );
@@ -76,7 +85,7 @@ function PullBanner(): ReactElement | null {
 }
 
 /** Whatever the organizer should know about syncing; nothing when all is well. */
-export function SyncBanners(): ReactElement {
+export function SyncBanners({ steady }: Props): ReactElement {
   const { expired } = useSignedIn();
   return (
     <>
@@ -90,7 +99,7 @@ export function SyncBanners(): ReactElement {
       )}
       <ReversalBanner />
       <PullBanner />
-      <WaitingBanner />
+      <WaitingBanner steady={steady} />
     </>
   );
 }

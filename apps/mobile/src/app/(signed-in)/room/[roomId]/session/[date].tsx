@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useRoom } from '@/components/rooms/room-context';
+import { SessionDetail } from '@/components/sessions/session-detail';
+import { MissingPage } from '@/components/shell/missing-page';
+import { useInRoom } from '@/lib/store/hooks';
+
+export default function SessionScreen(): ReactElement {
+  const { date } = useLocalSearchParams<{ date: string }>();
+  const session = useInRoom(useRoom().id, ({ sessions }) => sessions.get(date));
+  return session ? <SessionDetail session={session} /> : <MissingPage what="session" />;
+}

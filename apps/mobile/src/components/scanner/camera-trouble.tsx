@@ -1,0 +1,53 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { MessagePanel } from '@/components/ui/panel';
+import { space } from '@/constants/theme';
+import type { CameraProblem } from '@/lib/scanner/camera-contract';
+
+import { openCameraSettings } from './open-camera-settings';
+
+const EXPLANATIONS: Record<CameraProblem, { title: string; hint: string }> = {
+  denied: {
+    title: 'Camera permission is denied',
+    hint: 'The camera is needed to read the QR cards. Allow it in settings, or mark people below.',
+  },
+  missing: { title: 'No camera found', hint: 'Connect a camera, or mark people below.' },
+  busy: {
+    title: 'The camera is busy',
+    hint: 'Close the app or tab that is using it, or mark people below.',
+  },
+  insecure: {
+    title: 'The camera needs HTTPS',
+    hint: 'A browser offers the camera only to pages at an https:// address. Open this page there, or mark people below.',
+  },
+  decoder: {
+    title: 'The QR reader did not load',
+    hint: 'Connect to the internet once and try again, or mark people below.',
+  },
+};
+
+export function CameraTrouble({
+  problem,
+  onRetry,
+}: {
+  problem: CameraProblem;
+  onRetry: () => void;
+}): ReactElement {
+  return (
+    <MessagePanel icon={CameraOff} ink="amber" {...EXPLANATIONS[problem]}>
+      <View style={styles.buttons}>
+        {problem === 'denied' && (
+          <Button small label="Open settings" onPress={() => openCameraSettings(onRetry)} />
+        )}
+        {problem !== 'insecure' && <Button small look="soft" label="Try again" onPress={onRetry} />}
+      </View>
+    </MessagePanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, justifyContent: 'center' },
+});
