@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { UserRefresh } from '@/components/account/user-refresh';
 import { screenOptions, sheetOptions } from '@/components/shell/screen-options';
 import { Sidebar } from '@/components/shell/sidebar';
 import { useWide } from '@/components/ui/use-wide';
@@ -20,6 +21,7 @@ export default function SignedInLayout(): ReactElement | null {
       key={workspace.userId}
       value={{ user: credentials.user, expired: !credentials.token, workspace }}
     >
+      <UserRefresh />
       <View style={styles.shell}>
         {wide && <Sidebar />}
         <View role="main" style={styles.main}>
@@ -27,6 +29,8 @@ export default function SignedInLayout(): ReactElement | null {
             <Stack.Screen name="index" />
             <Stack.Screen name="new-room" options={sheetOptions} />
             <Stack.Screen name="sync-status" options={sheetOptions} />
+            <Stack.Screen name="account-password" options={sheetOptions} />
+            <Stack.Screen name="account-deletion" options={sheetOptions} />
           </Stack>
         </View>
       </View>

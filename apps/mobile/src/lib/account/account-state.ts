@@ -95,8 +95,12 @@ export function leaveAccount(erase: Exclude<Erase, 'never'>): Promise<void> {
   return replace(null, erase);
 }
 
-export function updateUser(user: User): Promise<void> {
-  return amend((known) => (known.user.id === user.id ? { ...known, user } : known));
+/** Changes what is stored for this account, unless it has been signed out meanwhile. */
+export function updateCredentials(
+  userId: string,
+  update: (known: Credentials) => Partial<Credentials>,
+): Promise<void> {
+  return amend((known) => (known.user.id === userId ? { ...known, ...update(known) } : known));
 }
 
 onVaultChangedElsewhere(() => void restoreAccount());

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+
+import { confirmSignOut } from '@/components/account/confirm-sign-out';
+import { ProfilePanels } from '@/components/account/profile-panels';
+import { SyncBanners } from '@/components/sync/sync-banners';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { useWide } from '@/components/ui/use-wide';
+import { useWorkspace } from '@/lib/account/hooks';
+
+export default function AccountScreen(): ReactElement {
+  const workspace = useWorkspace();
+  const wide = useWide();
+  return (
+    <Page narrow overline="QR Attendance" title="My account" backTo={wide ? undefined : '/'}>
+      <SyncBanners />
+      <ProfilePanels />
+      <Button
+        look="soft"
+        icon={KeyRound}
+        label="Change password"
+        onPress={() => router.push('/account-password')}
+      />
+      <Button
+        look="soft"
+        icon={LogOut}
+        label="Sign out"
+        onPress={() => confirmSignOut(workspace)}
+      />
+      <Button
+        look="danger"
+        label="Request deletion of my data"
+        onPress={() => router.push('/account-deletion')}
+      />
+    </Page>
+  );
+}

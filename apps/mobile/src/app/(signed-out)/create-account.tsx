@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { CreateAccountPanel } from '@/components/account/create-account-panel';
+import { EntryPage } from '@/components/account/entry-page';
+
+export default function CreateAccountScreen(): ReactElement {
+  return (
+    <EntryPage
+      title="Create account"
+      subtitle="Only you need one. Participants just hold a card."
+      backTo="/sign-in"
+    >
+      <CreateAccountPanel />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,44 @@
+import { codeRules } from '@qr-attendance/rules';
+import * as z from 'zod';
+
+import { ApiError, CONNECT_TO_CONTINUE, isUnreachable, NO_CONNECTION } from '../api/api-error';
+import { describeStorageError } from '../store/storage-error';
+
+/** What went wrong, and the way forward. */
+export type Problem = { title: string; detail?: string };
+
+const incorrectCode = z.object({ triesLeft: z.number() });
+
+export function describeProblem(error: unknown): Problem {
+  if (!(error instanceof ApiError)) return { title: describeStorageError(error) };
+  if (isUnreachable(error)) {
+    const detail = error.code === 'no_connection' ? CONNECT_TO_CONTINUE : error.message;
+    return { title: NO_CONNECTION, detail };
+  }
+  switch (error.code) {
+    case 'code_incorrect': {
+      const left = incorrectCode.safeParse(error.reply?.body).data?.triesLeft;
+      const detail = left ? `${left} ${left === 1 ? 'try' : 'tries'} left` : undefined;
+      return { title: error.message, detail };
+    }
+    case 'code_void':
+      return {
+        title: 'Code incorrect',
+        detail: `After ${codeRules.tries} wrong tries a new code is needed.`,
+      };
+    case 'code_expired':
+      return {
+        title: error.message,
+        detail: `A code lasts ${codeRules.lifetimeMinutes} minutes. Ask for a new one.`,
+      };
+    case 'email_taken':
+      return { title: error.message, detail: 'Go back to sign in, or to reset its password.' };
+    default:
+      return { title: error.message };
+  }
+}
+
+/** True when the typed code is of no more use, unlike after a lost connection. */
+export function isCodeRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.code.startsWith('code_');
+}
