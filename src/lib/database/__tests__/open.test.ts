@@ -1,0 +1,127 @@
+import fs from 'node:fs';
+import { cp, mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+
+import { readSettings } from '@/lib/settings';
+import { postgresUrl } from '@/lib/testing/fresh-database';
+import { createScratch, type Scratch } from '@/lib/testing/scratch';
+
+import { database, signingSecret } from '..';
+import { openEmbedded } from '../embedded';
+import { closeDatabase, openDatabase } from '../open';
+
+let scratch: Scratch;
+const inFolder = (...names: string[]) => path.join(scratch.env.DATA_DIR, ...names);
+const open = (env = {}, migrations?: string) =>
+  openDatabase(readSettings({ ...scratch.env, ...env }), migrations);
+const addUser = (id: string) => database().user.create({ data: { id, name: id, email: id } });
+
+beforeAll(async () => {
+  scratch = await createScratch(postgresUrl);
+});
+afterEach(async () => {
+  vi.restoreAllMocks();
+  await closeDatabase();
+});
+afterAll(() => scratch.remove());
+
+test('keeps its rows and its secret across restarts, after a first start that was cut short', async () => {
+  await mkdir(inFolder('database.new'));
+  await writeFile(inFolder('database.new', 'PG_VERSION'), '17');
+  await open();
+  await addUser('kept');
+  const secret = signingSecret();
+  await closeDatabase();
+
+  await open();
+  expect(await database().user.count({ where: { id: 'kept' } })).toBe(1);
+  expect(signingSecret()).toBe(secret);
+  expect(fs.statSync(inFolder('secret')).mode & 0o077).toBe(0);
+  expect(JSON.stringify(await database().installation.findMany())).not.toContain(secret);
+});
+
+test('a migration that fails leaves nothing of itself', async () => {
+  const folder = inFolder('migrations');
+  await cp('prisma/migrations', folder, { recursive: true });
+  await mkdir(path.join(folder, '9999_broken'));
+  await writeFile(
+    path.join(folder, '9999_broken/migration.sql'),
+    'CREATE TABLE half (); SELECT 1/0;',
+  );
+  await expect(open({}, folder)).rejects.toThrow('division by zero');
+  await open();
+  expect(await database().$queryRaw`SELECT to_regclass('half')::text AS name`).toEqual([
+    { name: null },
+  ]);
+});
+
+test('an older release refuses the database', async () => {
+  await open();
+  await closeDatabase();
+  await cp('prisma/migrations/0001_accounts', inFolder('older/0001_accounts'), { recursive: true });
+  await expect(open({}, inFolder('older'))).rejects.toThrow('written by a newer release');
+});
+
+describe.skipIf(postgresUrl)('the embedded database', () => {
+  test('syncs its log to the disk before a commit returns', async () => {
+    await open();
+    const fsync = vi.spyOn(fs, 'fsyncSync');
+    const log = inFolder('database/pg_wal');
+    for (const id of ['a', 'b', 'c']) {
+      fsync.mockClear();
+      await database().$transaction((tx) => tx.user.create({ data: { id, name: id, email: id } }));
+      const logFiles = fs.readdirSync(log).map((name) => fs.statSync(path.join(log, name)).ino);
+      expect(logFiles).toContain(fs.fstatSync(fsync.mock.lastCall![0]).ino);
+    }
+  });
+
+  test('refuses a folder that is in use, in one line', async () => {
+    await open();
+    await expect(openEmbedded(scratch.env.DATA_DIR)).rejects.toThrow(
+      /^.* is in use by another process.*$/,
+    );
+    await addUser('still working');
+  });
+
+  test('opens a folder whose lock was left behind a moment ago', async () => {
+    await mkdir(inFolder('database.lock'));
+    await expect(open()).resolves.toBeUndefined();
+  });
+});
+
+describe.runIf(postgresUrl)('PostgreSQL', () => {
+  test('names what is wrong with its address, without the password', async () => {
+    const url = Object.assign(new URL(postgresUrl!), { pathname: '/missing' });
+    await expect(open({ DATABASE_URL: url.href })).rejects.toThrow(
+      /^Cannot open the database at DATABASE_URL: database "missing" does not exist$/,
+    );
+  });
+
+  test('refuses a process with a secret of its own, until AUTH_SECRET settles it', async () => {
+    await open();
+    const AUTH_SECRET = signingSecret();
+    await closeDatabase();
+    const DATA_DIR = inFolder('second host');
+    await expect(open({ DATA_DIR })).rejects.toThrow('Set AUTH_SECRET');
+    await open({ DATA_DIR, AUTH_SECRET });
+    expect(signingSecret()).toBe(AUTH_SECRET);
+  });
+
+  test('carries on after its connections are cut', async () => {
+    const log = vi.spyOn(console, 'error').mockImplementation(() => {});
+    await open();
+    await Promise.all([1, 2, 3].map(() => database().$executeRaw`SELECT pg_sleep(0.05)`));
+    await database().$executeRaw`
+      SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+      WHERE datname = current_database() AND pid <> pg_backend_pid()`;
+    await vi.waitFor(() => expect(log).toHaveBeenCalled());
+    await expect(
+      database().$transaction(
+        (tx) => tx.$executeRaw`SELECT pg_terminate_backend(pg_backend_pid())`,
+      ),
+    ).rejects.toThrow();
+    await expect(addUser('after')).resolves.toMatchObject({ id: 'after' });
+  });
+});
