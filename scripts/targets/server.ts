@@ -16,6 +16,9 @@ const SHARED_INPUTS = [
 const BANNER = `#!/usr/bin/env node
 const require = process.getBuiltinModule('module').createRequire(import.meta.url);`;
 
+// It finds its WebAssembly beside its own modules, so it is shipped as it is, unbundled.
+const PGLITE = '@electric-sql/pglite';
+
 export const prismaClient: Target = {
   name: 'database client',
   inputs: ['prisma/*.prisma', 'prisma.config.ts'],
@@ -47,8 +50,11 @@ export const command: Target = {
       target: 'node20',
       format: 'esm',
       banner: { js: BANNER },
-      // PGlite finds its WebAssembly beside its own modules, so it is the package's one dependency.
-      external: ['@electric-sql/pglite'],
+      external: [PGLITE],
+    });
+    await cp(join(ROOT, 'node_modules', PGLITE), join(DIST, 'node_modules', PGLITE), {
+      recursive: true,
+      filter: (file) => !/\.(map|c?ts|tar\.gz)$/.test(file),
     });
   },
 };
