@@ -6,6 +6,12 @@ import type { Camera, CameraProblem, CameraRequest } from './camera-contract';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 
+/** expo-camera gives only a message. After a reset, iOS has already started the camera again. */
+function problemIn(message: string): CameraProblem | null {
+  if (/session was reset/i.test(message)) return null;
+  return /no available camera|unable to resolve a camera/i.test(message) ? 'missing' : 'busy';
+}
+
 export function useCamera({ active, torch, onCode }: CameraRequest): Camera {
   const [permission, ask, recheck] = useCameraPermissions({ request: true });
   const [failure, setFailure] = useState<CameraProblem | null>(null);
@@ -36,9 +42,7 @@ export function useCamera({ active, torch, onCode }: CameraRequest): Camera {
           enableTorch={torch}
           barcodeScannerSettings={QR_ONLY}
           onBarcodeScanned={({ data }) => onCode(data)}
-          onMountError={({ message }) =>
-            setFailure(/no .*(camera|device)|not found/i.test(message) ? 'missing' : 'busy')
-          }
+          onMountError={({ message }) => setFailure(problemIn(message))}
           style={StyleSheet.absoluteFill}
         />
       ) : null,
