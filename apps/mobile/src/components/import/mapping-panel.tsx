@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
 import { headingsAt, NO_HEADER } from '@/lib/roster/header-row';
-import { guessColumns, type Mapping } from '@/lib/roster/mapping';
+import { guessColumns, twinOfNameColumn, type Mapping } from '@/lib/roster/mapping';
 import { columnLetter, filledCellsOf, HEADER_SEARCH_ROWS, type Sheet } from '@/lib/roster/sheet';
 
 import { Choosers, type Chooser } from './choosers';
@@ -67,9 +68,13 @@ export function MappingPanel({ draft, onChange }: Props): ReactElement {
   };
 
   const choosers = [...nameChoosers, idChooser, headerChooser];
+  const twin = twinOfNameColumn(sheet, mapping);
   return (
     <Panel>
       <Choosers choosers={file.sheets.length > 1 ? [sheetChooser, ...choosers] : choosers} />
+      {twin !== null && (
+        <Notice tone="amber" title={`Column ${columnLetter(twin)} also holds names`} detail="They are not in this import. If they are participants, import that column afterwards." />
+      )}
     </Panel>
   );
 }

@@ -21,8 +21,8 @@ type Props = { row: PreviewRow; onTick: (ticked: boolean) => void };
 
 export function PreviewLine({ row, onTick }: Props): ReactElement {
   const words = {
-    title: row.name.slice(0, 240) || '(no name)',
-    caption: [`Row ${row.rowNumber}`, row.externalId.slice(0, 128)].filter(Boolean).join(' · '),
+    title: row.name || '(no name)',
+    caption: [`Row ${row.rowNumber}`, row.externalId].filter(Boolean).join(' · '),
   };
   const tone = groupOf(row) === 'duplicate' ? 'amber' : 'grey';
   const label = row.reason && <StatusLabel tone={tone} label={REASONS[row.reason]} />;

@@ -39,7 +39,7 @@ export function looksLikeTitle(text: string): boolean {
 }
 
 const GRADEBOOK_LABEL =
-  /^(points( possible)?|max(imum)?\.? (points|score|marks)|(due )?date|out of|weight|(class |overall |group )?average|student, test|test student|pontos( possiveis)?|puntos( posibles)?|points possibles|(mogliche )?punkte|fecha|data|datum)$/;
+  /^(points( possible)?|max(imum)?\.? (points|score|marks)|(due )?date|out of|weight|(class |overall |group )?average|student, test|test student|(group|class|section|grade|team) \w{1,3}:?|pontos( possiveis)?|puntos( posibles)?|points possibles|(mogliche )?punkte|fecha|data|datum)$/;
 const SUMMARY =
   /^((grand |sub ?)?total[se]?(( of| de)? \p{L}+s)?|gesamt|summe|count|итого|всего|合计|合計|합계)[\s:=]*(\d.*)?$/u;
 const FOOTNOTE =

@@ -103,6 +103,15 @@ export function guessMapping(sheet: Sheet): Mapping {
   return guessColumns(sheet, named === NO_HEADER ? findUnnamedHeader(sheet.rows) : named);
 }
 
+/** A column with the same heading as the names, as when two lists stand side by side. */
+export function twinOfNameColumn({ rows }: Sheet, { header, nameColumns }: Mapping): number | null {
+  const headings = headingsAt(rows, header);
+  const twin = headings.findIndex(
+    (heading, column) => heading && heading === headings[nameColumns[0]] && !nameColumns.includes(column),
+  );
+  return twin < 0 ? null : twin;
+}
+
 /** The first sheet with a heading for names and someone under it, or else the longest. */
 export function guessSheet(sheets: Sheet[]): Sheet {
   const headed = sheets.find(({ rows }) => {

@@ -12,6 +12,9 @@ export class RosterRefusal extends Error {}
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_COLUMNS = 200;
 
+// Well past the longest name, so that a cell that is cut here is still skipped as too long.
+const MAX_CELL_LENGTH = 500;
+
 /** How far down a header is looked for. */
 export const HEADER_SEARCH_ROWS = 30;
 
@@ -32,6 +35,7 @@ export function tidyCell(text: string): string {
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\ud800-\udfff]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
+    .slice(0, MAX_CELL_LENGTH)
     .normalize();
 }
 

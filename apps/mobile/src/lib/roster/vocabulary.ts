@@ -18,7 +18,7 @@ export const PLAIN_NAME = `name, names, nome, nomes, nombre, nombres, nom, noms,
   नाम, নাম, பெயர், ชื่อ, 名前, お名前, 名字, 이름`;
 
 export const GIVEN_NAME = `first name, first names, first, fname, given name, given names, given,
-  forename, forenames, christian name, legal first name, first middle name, primeiro nome,
+  forename, forenames, other names, christian name, legal first name, first middle name, primeiro nome,
   nome próprio, primer nombre, prénom, prénoms, vorname, voornaam, roepnaam, förnamn, fornavn,
   etunimi, imię, imiona, křestní jméno, prenume, keresztnév, ad, adı, ime, nama depan, tên,
   الاسم الأول, שם פרטי, 名`;

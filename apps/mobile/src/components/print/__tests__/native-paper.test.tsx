@@ -77,7 +77,11 @@ function show(Screen: ComponentType) {
   );
 }
 
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
 const textOf = (uri = '') => String(mockFiles.get(uri));
 
 function offerFile(bytes: Uint8Array) {

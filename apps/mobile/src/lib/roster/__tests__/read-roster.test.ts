@@ -26,6 +26,8 @@ describe('gives the same two people and their IDs from', () => {
       'captions above the header':
         'Course name:,Judo\nName:,Ms Ito\nStudents,2\n\nName,Card ID\nMara Voigt,0041\nTeo Núñez,0057',
       'a title and no header': 'Judo 2027,\nMara Voigt,0041\nTeo Núñez,0057',
+      'a title set apart': 'Evening judo,,\n,,\nMara Voigt,blue,0041\nTeo Núñez,blue,0057',
+      'headings between groups': 'Name,ID\nGroup A\nMara Voigt,0041\nGroup B\nTeo Núñez,0057',
       'no header': '1,Mara Voigt,mara@example.com,0041\n2,Teo Núñez,teo@example.com,0057',
       'no header and a split name': '0041,Mara,Voigt,Student\n0057,Teo,Núñez,Student',
       'headings in an unknown language': 'Izena,Zenbakia\nMara Voigt,0041\nTeo Núñez,0057',
