@@ -8,7 +8,15 @@ module.exports = {
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   testTimeout: 30_000,
   setupFiles: ['<rootDir>/jest.setup.ts'],
-  transform: { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['expo/internal/babel-preset'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
   // Jest runs CommonJS, so whatever ships as ES modules or Flow goes through Babel.
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|standard-navigation|uuid|axios))',
