@@ -64,6 +64,16 @@ test('an older release refuses the database', async () => {
   await expect(open({}, inFolder('older'))).rejects.toThrow('written by a newer release');
 });
 
+test('a transaction that fails at its commit is reported as failed', async () => {
+  await open();
+  const failsAtCommit = database().$transaction(async (tx) => {
+    await tx.$executeRaw`CREATE TABLE late (n int UNIQUE DEFERRABLE INITIALLY DEFERRED)`;
+    await tx.$executeRaw`INSERT INTO late VALUES (1), (1)`;
+  });
+  await expect(failsAtCommit).rejects.toThrow();
+  await expect(addUser('next')).resolves.toMatchObject({ id: 'next' });
+});
+
 describe.skipIf(postgresUrl)('the embedded database', () => {
   test('syncs its log to the disk before a commit returns', async () => {
     await open();
