@@ -4,6 +4,7 @@ import type { Settings } from '@/lib/settings';
 
 import { loadApiRoutes } from './api-routes';
 import { clientAddressReader } from './client-address';
+import { compressIfLarge } from './compress-replies';
 import { API_BUILD, WEB_BUILD } from './installed-files';
 import { replyError } from './reply-error';
 import { setSecurityHeaders } from './security-headers';
@@ -27,6 +28,7 @@ export async function createDispatcher(settings: Settings): Promise<RequestListe
 
     if (route?.methods.includes(method)) {
       request.headers['x-client-address'] = clientAddress(request);
+      compressIfLarge(request, response);
       await route.handle(request, response);
     } else if (route) {
       const allowed = route.methods.join(', ');

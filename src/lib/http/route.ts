@@ -1,30 +1,23 @@
-import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
-
 import { ApiError } from './api-error';
 
 export type RouteHandler = (request: Request) => Promise<Response>;
 
-const COMPRESS_FROM = 4096;
-const compress = promisify(gzip);
+/** Asks the host to compress a reply: Next.js drops a route's own length and encoding headers. */
+export const LARGE_REPLY_HEADER = 'x-large-reply';
+const LARGE_FROM = 2000;
 
-async function reply(request: Request, status: number, body: object): Promise<Response> {
+function reply(status: number, body: object): Response {
+  const json = JSON.stringify(body);
   const headers = new Headers({
     'Content-Type': 'application/json; charset=utf-8',
     'Cache-Control': 'no-store',
   });
-  let bytes = Buffer.from(JSON.stringify(body));
-  if (bytes.length >= COMPRESS_FROM && request.headers.get('accept-encoding')?.includes('gzip')) {
-    bytes = await compress(bytes, { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 });
-    headers.set('Content-Encoding', 'gzip');
-  }
-  headers.set('Content-Length', String(bytes.length));
-  return new Response(bytes, { status, headers });
+  if (json.length >= LARGE_FROM) headers.set(LARGE_REPLY_HEADER, '1');
+  return new Response(json, { status, headers });
 }
 
-async function refusal(request: Request, error: ApiError): Promise<Response> {
-  const { status, code, message, extra } = error;
-  const response = await reply(request, status, { ...extra.body, code, message });
+function refusal({ status, code, message, extra }: ApiError): Response {
+  const response = reply(status, { ...extra.body, code, message });
   if (status === 429) {
     const seconds = Math.max(1, Math.ceil(extra.retryAfterSeconds ?? 60));
     response.headers.set('Retry-After', String(seconds));
@@ -36,13 +29,13 @@ async function refusal(request: Request, error: ApiError): Promise<Response> {
 export function route(handle: (request: Request) => Promise<object>): RouteHandler {
   return async (request) => {
     try {
-      return await reply(request, 200, await handle(request));
+      return reply(200, await handle(request));
     } catch (error) {
-      if (error instanceof ApiError) return refusal(request, error);
+      if (error instanceof ApiError) return refusal(error);
       // The stack alone: an error's other fields can hold what the request carried.
       const detail = error instanceof Error ? error.stack : error;
       console.error(`${request.method} ${new URL(request.url).pathname} failed:`, detail);
-      return refusal(request, new ApiError(500, 'server_error', 'The server failed. Try again.'));
+      return refusal(new ApiError(500, 'server_error', 'The server failed. Try again.'));
     }
   };
 }
