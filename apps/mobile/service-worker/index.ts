@@ -24,6 +24,12 @@ async function dropUnusedVersions(): Promise<void> {
   await Promise.all(names.filter((name) => name !== CACHE).map((name) => caches.delete(name)));
 }
 
+async function versionHolding(url: string): Promise<string> {
+  for (const cacheName of [CACHE, ...(await caches.keys())])
+    if (await caches.match(url, { cacheName })) return cacheName;
+  return CACHE;
+}
+
 const serveApp = precache.createHandlerBoundToURL('/index.html');
 
 registerRoute(
@@ -35,8 +41,14 @@ registerRoute(
     { denylist: [new RegExp(`^/(${API_FOLDERS.join('|')})([/?]|$)`)] },
   ),
 );
+registerRoute('/zxing_reader.wasm', async ({ event, request }) => {
+  // Its name has no hash, and it works only with the decoder script of its own version.
+  const decoder = await self.clients.get((event as FetchEvent).clientId);
+  const cacheName = await versionHolding(decoder?.url ?? request.url);
+  return (await caches.match(request.url, { cacheName, ignoreSearch: true })) ?? fetch(request);
+});
 registerRoute(new PrecacheRoute(precache));
 registerRoute(
   ({ sameOrigin, url }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
-  async ({ request }) => (await caches.match(request, { ignoreVary: true })) ?? fetch(request),
+  async ({ request }) => (await caches.match(request.url)) ?? fetch(request),
 );

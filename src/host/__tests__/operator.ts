@@ -1,10 +1,9 @@
 import { execFile } from 'node:child_process';
-import { randomBytes, randomUUID } from 'node:crypto';
 
-import { qrTokenFrom } from '@qr-attendance/rules';
 import { onTestFinished } from 'vitest';
 
 import { postgresUrl } from '@/lib/testing/fresh-database';
+import { markOp, nthDay, participantOp, roomOp, sessionOp } from '@/lib/testing/sample-ops';
 import { createScratch } from '@/lib/testing/scratch';
 
 import {
@@ -55,24 +54,13 @@ export async function register(url: string): Promise<string> {
   return (await call(`${url}/auth/register`, undefined, ACCOUNT)).token;
 }
 
-/** The ops of a room in which everyone named was present on each of the first days of March. */
+/** The ops of a room in which everyone named was present every day. */
 export function roomOps(names: string[], days = 1) {
-  const at = '2026-03-28T09:00:00.000Z';
-  const roomId = randomUUID();
-  const op = (entity: string, payload: object, entityId = randomUUID()) => {
-    const stamps = { createdAt: at, updatedAt: at };
-    return { id: randomUUID(), entity, entityId, op: 'upsert', payload: { ...payload, ...stamps } };
-  };
-  const people = names.map((name) =>
-    op('participant', { roomId, name, qrToken: qrTokenFrom(randomBytes(16)), active: true }),
-  );
-  const sessions = Array.from({ length: days }, (_, day) => {
-    const date = `2026-03-${String(day + 1).padStart(2, '0')}`;
-    const mark = { roomId, date, status: 'present', method: 'scan', markedAt: at };
-    return [
-      op('session', { roomId, date, status: 'finished' }),
-      ...people.map(({ entityId }) => op('mark', { ...mark, participantId: entityId })),
-    ];
+  const room = roomOp();
+  const people = names.map((name) => participantOp(room, { name }));
+  const sessions = Array.from({ length: days }, (_, index) => {
+    const date = nthDay(index);
+    return [sessionOp(room, { date }), ...people.map((person) => markOp(person, { date }))];
   });
-  return [op('room', { name: 'Choir' }, roomId), ...people, ...sessions.flat()];
+  return [room, ...people, ...sessions.flat()];
 }
