@@ -1,4 +1,4 @@
-import { longDay, type Room } from '@qr-attendance/rules';
+import { shortDay, type Room } from '@qr-attendance/rules';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ export function RoomRow({ room }: { room: Room }): ReactElement {
   return (
     <Row
       title={room.name}
-      caption={`${plural(count, 'participant')} · ${lastDate ? `Last session ${longDay(lastDate)}` : 'No sessions yet'}`}
+      caption={`${plural(count, 'participant')} · ${lastDate ? `Last session ${shortDay(lastDate)} ${lastDate.slice(0, 4)}` : 'No sessions yet'}`}
       onPress={() => router.push(`/room/${room.id}`)}
     >
       <ChevronRight aria-hidden color={color.quietText} size={18} />

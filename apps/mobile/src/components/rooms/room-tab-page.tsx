@@ -5,11 +5,14 @@ import Printer from 'lucide-react-native/icons/printer';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SyncBanners } from '@/components/sync/sync-banners';
 import { Button } from '@/components/ui/button';
 import { ListPage } from '@/components/ui/page';
 import { Shortcuts, type Shortcut } from '@/components/ui/shortcuts';
+import { useWide } from '@/components/ui/use-wide';
+import { space } from '@/constants/theme';
 import { useWorkspace } from '@/lib/account/hooks';
 
 import { useRoom } from './room-context';
@@ -17,6 +20,7 @@ import { useRoom } from './room-context';
 type Props<Item> = Omit<ComponentProps<typeof ListPage<Item>>, 'title'>;
 
 function RoomActions({ roomId }: { roomId: string }): ReactElement {
+  const wide = useWide();
   const shortcuts: Shortcut[] = [
     {
       label: 'Add participant',
@@ -44,14 +48,20 @@ function RoomActions({ roomId }: { roomId: string }): ReactElement {
     },
   ];
   return (
-    <>
+    <View style={[styles.actions, wide && styles.inLine]}>
       <Button
         label="Take attendance"
         icon={ScanLine}
         onPress={() => router.push(`/room/${roomId}/scan`)}
       />
-      <Shortcuts shortcuts={shortcuts} />
-    </>
+      {wide ? (
+        shortcuts.map(({ label, icon, onPress }) => (
+          <Button key={label} look="soft" label={label} icon={icon} onPress={onPress} />
+        ))
+      ) : (
+        <Shortcuts shortcuts={shortcuts} />
+      )}
+    </View>
   );
 }
 
@@ -74,3 +84,8 @@ export function RoomTabPage<Item>({ children, ...list }: Props<Item>): ReactElem
     </ListPage>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: space.lg },
+  inLine: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -55,10 +55,10 @@ export function MarkRow({ roomId, date, participantId, guarded, onToggle }: Prop
   }
 
   return guarded ? (
-    <Row title={name} caption={`${status.label} · ${caption}`}>
+    <Row title={name} caption={next === 'present' ? `${status.label} · ${caption}` : caption}>
       <Button
         small
-        look="soft"
+        look="bare"
         label={`Mark ${next}`}
         aria-label={`Mark ${next}: ${name}`}
         onPress={toggle}

@@ -20,7 +20,7 @@ function Entry({ label, icon: Icon, href, current }: EntryProps): ReactElement {
     <Tap
       role="link"
       aria-current={current ? 'page' : undefined}
-      onPress={() => (href === '/' ? router.dismissTo(href) : router.navigate(href))}
+      onPress={() => (href === '/' ? router.dismissTo(href) : path !== href && router.push(href))}
       style={[styles.entry, current && styles.current]}
     >
       <Icon aria-hidden color={tint[ink].ink} size={18} />

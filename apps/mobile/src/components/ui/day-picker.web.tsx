@@ -33,7 +33,7 @@ const inputStyle: CSSProperties = {
   ...surface,
   borderStyle: 'solid',
   boxSizing: 'border-box',
-  fontFamily: 'system-ui, sans-serif',
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   minWidth: 0,
   paddingInline: paddingHorizontal,
 };

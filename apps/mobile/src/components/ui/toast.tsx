@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { cardSurface, corner, size, space } from '@/constants/theme';
+import { cardSurface, corner, space } from '@/constants/theme';
 import { describeStorageError } from '@/lib/store/storage-error';
 
 import { Notice, type NoticeProps } from './notice';
@@ -34,22 +35,24 @@ export async function toastOnSave<Result>(
 
 export function ToastHost(): ReactElement {
   const toast = useToast((state) => state.toast);
-  const rise = useSharedValue(0);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: rise.get() }] }));
+  // Over the title, where it hides no row that is about to be tapped.
+  const { top } = useSafeAreaInsets();
+  const slide = useSharedValue(0);
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: slide.get() }] }));
   useEffect(() => {
     if (!toast) return;
-    rise.set(space.lg);
-    rise.set(withTiming(0, { duration: 150 }));
+    slide.set(-space.lg);
+    slide.set(withTiming(0, { duration: 150 }));
     const timer = setTimeout(
       () => useToast.setState({ toast: null }),
       toast.tone === 'red' ? 8000 : 3500,
     );
     return () => clearTimeout(timer);
-  }, [toast, rise]);
+  }, [toast, slide]);
   return (
-    <View role="status" style={styles.host}>
+    <View role="status" style={[styles.host, { top: top + space.md }]}>
       {toast && (
-        <Animated.View style={[styles.toast, rising]}>
+        <Animated.View style={[styles.toast, sliding]}>
           <Notice {...toast} />
         </Animated.View>
       )}
@@ -60,8 +63,6 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: {
     alignItems: 'center',
-    // Clear of a footer's buttons and of the tab bar.
-    bottom: size.button + 2 * space.xxl,
     left: space.lg,
     pointerEvents: 'none',
     position: 'absolute',

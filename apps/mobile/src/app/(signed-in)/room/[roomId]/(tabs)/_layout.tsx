@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Table from 'lucide-react-native/icons/table';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRoom } from '@/components/rooms/room-context';
 import { RoomTabButton } from '@/components/rooms/room-tab-button';
@@ -15,17 +15,16 @@ export default function RoomTabsLayout(): ReactElement {
   const wide = useWide();
   return (
     <Tabs style={[styles.fill, !wide && styles.barAtFoot]}>
-      <TabList role="tablist" style={[styles.bar, wide ? styles.above : styles.below]}>
-        <TabTrigger asChild name="participants" href={`/room/${id}`}>
-          <RoomTabButton label="Participants" icon={Users} />
-        </TabTrigger>
-        <TabTrigger asChild name="sessions" href={`/room/${id}/sessions`}>
-          <RoomTabButton label="Sessions" icon={CalendarDays} />
-        </TabTrigger>
-        <TabTrigger asChild name="report" href={`/room/${id}/report`}>
-          <RoomTabButton label="Report" icon={Table} />
-        </TabTrigger>
+      <TabList style={styles.hidden}>
+        <TabTrigger name="participants" href={`/room/${id}`} />
+        <TabTrigger name="sessions" href={`/room/${id}/sessions`} />
+        <TabTrigger name="report" href={`/room/${id}/report`} />
       </TabList>
+      <View role="tablist" style={[styles.bar, wide ? styles.above : styles.below]}>
+        <RoomTabButton name="participants" label="Participants" icon={Users} />
+        <RoomTabButton name="sessions" label="Sessions" icon={CalendarDays} />
+        <RoomTabButton name="report" label="Report" icon={Table} />
+      </View>
       <TabSlot style={styles.fill} />
     </Tabs>
   );
@@ -33,8 +32,9 @@ export default function RoomTabsLayout(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flexBasis: 0, flexGrow: 1, flexShrink: 1 },
+  hidden: { display: 'none' },
   barAtFoot: { flexDirection: 'column-reverse' },
-  bar: { backgroundColor: color.card, borderColor: color.hairline, justifyContent: 'flex-start' },
+  bar: { backgroundColor: color.card, borderColor: color.hairline, flexDirection: 'row' },
   above: { borderBottomWidth: 1 },
   below: { borderTopWidth: 1 },
 });

@@ -1,0 +1,251 @@
+import {
+  button,
+  confirm,
+  counter,
+  expect,
+  expectSynced,
+  finish,
+  markRow,
+  openScanner,
+  scan,
+  scanResult,
+  shown,
+  test,
+} from './support/app';
+import { showCodes } from './support/camera';
+import { numberedNames, Organizer, PASSWORD } from './support/organizer';
+
+test('check 8: three offline scans wait, then reach the server and another browser', async ({
+  page,
+  context,
+  organizer,
+  otherDevice,
+}) => {
+  const room = await organizer.addRoom();
+  await organizer.signIn(page);
+  await context.setOffline(true);
+  await openScanner(page);
+  await scan(page, ...room.people.slice(0, 3));
+  await button(page, '3 waiting to sync').click();
+  await expect(page.getByRole('group', { name: /^Ana Lima, present, \d+ \w+$/ })).toContainText(
+    'Waiting',
+  );
+  await expect(shown(page, /Last synced/)).toBeVisible();
+  await button(page, 'Close').click();
+
+  await context.setOffline(false);
+  await expectSynced(page);
+  const computer = await otherDevice({ viewport: { width: 1280, height: 800 } });
+  await openScanner(computer);
+  await expect(counter(computer)).toHaveText('3/13');
+});
+
+test('two doors offline, each finished: everyone scanned is present', async ({
+  page,
+  organizer,
+  otherDevice,
+}) => {
+  const room = await organizer.addRoom();
+  await organizer.signIn(page);
+  const doors = [page, await otherDevice()];
+  for (const [index, door] of doors.entries()) {
+    await door.context().setOffline(true);
+    await openScanner(door);
+    await scan(door, ...room.people.slice(index * 3, index * 3 + 4));
+    await finish(door);
+  }
+  for (const door of doors) {
+    await door.context().setOffline(false);
+    await expectSynced(door);
+  }
+  for (const door of doors)
+    await expect(shown(door, 'Finished: 7 present, 6 absent')).toBeVisible();
+  expect(await organizer.stored(room)).toMatchObject({
+    sessions: [{ status: 'finished' }],
+    corrections: [],
+  });
+});
+
+test('two online devices share one counter, and a reversed scan is named', async ({
+  page,
+  organizer,
+  otherDevice,
+}) => {
+  const [ana] = (await organizer.addRoom()).people;
+  await organizer.signIn(page);
+  const second = await otherDevice();
+  for (const device of [page, second]) await openScanner(device);
+  await scan(page, ana);
+  await expect(counter(second)).toHaveText('1/13');
+  await scan(second, ana);
+  await expect(scanResult(second)).toContainText('Already marked');
+
+  await button(second, 'Mark absent: Ana Lima').click();
+  await expect(page.getByRole('alert')).toContainText(/marked absent on another device.*Ana Lima/);
+  await expect(counter(page)).toHaveText('0/13');
+  await button(page, 'OK').click();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('200 offline scans survive a reload and all reach the server', async ({
+  page,
+  context,
+  organizer,
+}) => {
+  test.slow();
+  const room = await organizer.addRoom('Choir', numberedNames(200));
+  await organizer.signIn(page);
+  await context.setOffline(true);
+  await openScanner(page);
+  for (let count = 2; count <= 200; count += 2) {
+    await showCodes(page, room.people[count - 2].card, room.people[count - 1].card);
+    await page.waitForFunction(
+      `document.querySelector('[data-testid=counter]').textContent === '${count}/200'`,
+    );
+  }
+  await page.reload();
+  await expect(shown(page, '200 waiting to sync')).toBeVisible();
+  await context.setOffline(false);
+  await expectSynced(page);
+  expect((await organizer.stored(room)).marks).toHaveLength(200);
+});
+
+test('two tabs keep each other’s scans', async ({ page, context, organizer }) => {
+  const room = await organizer.addRoom();
+  await organizer.signIn(page);
+  const tab = await context.newPage();
+  await tab.goto('/');
+  await context.setOffline(true);
+  for (const [index, each] of [page, tab].entries()) {
+    await openScanner(each);
+    await scan(each, room.people[index]);
+  }
+  for (const each of [page, tab]) await expect(counter(each)).toHaveText('2/13');
+  await tab.close();
+  await context.setOffline(false);
+  await expectSynced(page);
+  expect((await organizer.stored(room)).marks).toHaveLength(2);
+});
+
+test('with an expired token, scanning goes on and the queue is sent after signing in', async ({
+  page,
+  organizer,
+}) => {
+  const room = await organizer.addRoom();
+  await organizer.signIn(page);
+  await openScanner(page);
+  await organizer.api.call('POST', '/auth/change-password', {
+    currentPassword: PASSWORD,
+    newPassword: PASSWORD,
+  });
+  const pushed = page.waitForResponse(
+    async (response) =>
+      response.ok() && /"entity":"mark"/.test(response.request().postData() ?? ''),
+  );
+  await expect(shown(page, 'Sign in again to sync')).toBeVisible();
+  await scan(page, room.people[0]);
+  await expect(shown(page, '1 waiting to sync')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Sign in again to sync' }).click();
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  expect((await (await pushed).json()).changes.marks).toHaveLength(1);
+  await expect(counter(page)).toHaveText('1/13');
+});
+
+test('ops left at sign-out wait for their own account, unseen by another', async ({
+  page,
+  context,
+  organizer,
+  server,
+}) => {
+  const room = await organizer.addRoom();
+  const colleague = await Organizer.register(server.url);
+  await organizer.signIn(page);
+  await context.setOffline(true);
+  await openScanner(page);
+  await scan(page, room.people[0]);
+  await page.goto('/account');
+  await button(page, 'Sign out').click();
+  await confirm(page, 'Sign out anyway');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await context.setOffline(false);
+
+  await colleague.enterPassword(page);
+  await expect(shown(page, 'Create your first room')).toBeVisible();
+  await expect(shown(page, /waiting to sync/)).toBeHidden();
+  expect((await organizer.stored(room)).marks).toEqual([]);
+
+  await button(page, 'My account').click();
+  await button(page, 'Sign out').click();
+  await organizer.enterPassword(page);
+  await expect.poll(async () => (await organizer.stored(room)).marks).toHaveLength(1);
+});
+
+test('a third room made offline is a Sync problem until there is space', async ({
+  page,
+  context,
+  organizer,
+}) => {
+  await organizer.addRoom();
+  await organizer.signIn(page);
+  await context.setOffline(true);
+  await button(page, 'New room').click();
+  await page.getByLabel('Name').fill('Drama');
+  await button(page, 'Save').click();
+  await organizer.addRoom('Band', []);
+  await context.setOffline(false);
+
+  await page.getByRole('button', { name: 'Sync problem' }).click();
+  await expect(page.getByRole('group', { name: 'Room Drama' })).toContainText('Free plan: 2 rooms');
+  await button(page, 'Close').click();
+  await page.getByRole('button', { name: 'Band' }).click();
+  await button(page, 'Edit room').click();
+  await button(page, 'Delete').click();
+  await confirm(page, 'Delete');
+  await page.getByRole('button', { name: 'Sync problem' }).click();
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'Nothing waiting')).toBeVisible();
+  expect((await organizer.api.rooms()).map(({ name }) => name).sort()).toEqual(['Choir', 'Drama']);
+});
+
+test('behind a Wi-Fi sign-in page, the tenth try shows the reason and Retry', async ({
+  page,
+  context,
+  organizer,
+}) => {
+  const room = await organizer.addRoom();
+  await organizer.signIn(page);
+  await openScanner(page);
+  await context.route('**/sync', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Wi-Fi</h1>' }),
+  );
+  await button(page, 'Manual list').click();
+  await markRow(page, 'Ana Lima').click();
+  await expect(async () => {
+    // News of a connection skips the back-off.
+    await page.evaluate('dispatchEvent(new Event("online"))');
+    await page.getByRole('button', { name: 'Sync problem' }).click({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  const op = page.getByRole('group', { name: /^Ana Lima, present/ });
+  await expect(op).toContainText('This Wi-Fi may need a sign-in');
+  await expect(op.getByRole('button', { name: 'Retry' })).toBeVisible();
+
+  await context.unroute('**/sync');
+  await expect(shown(page, 'Nothing waiting')).toBeVisible({ timeout: 30_000 });
+  expect((await organizer.stored(room)).marks).toHaveLength(1);
+});
+
+test('with the storage full, a scan is red and is not counted', async ({ page, organizer }) => {
+  const [ana] = (await organizer.addRoom()).people;
+  await organizer.signIn(page);
+  await openScanner(page);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('', 'QuotaExceededError');
+    };
+  });
+  await showCodes(page, ana.card);
+  await expect(scanResult(page)).toContainText(/Not saved.*storage is full/);
+  await expect(counter(page)).toHaveText('0/13');
+});
