@@ -6,7 +6,9 @@ import type { Driver } from './driver';
 export async function openPostgres(connectionString: string): Promise<Driver> {
   const pool = new Pool({ connectionString, connectionTimeoutMillis: 10_000 });
   // An idle connection that breaks is replaced; unheard, its error would end the process.
-  pool.on('error', (error) => console.error(`Lost a database connection: ${error.message}`));
+  pool.on('error', (error) => {
+    if (!pool.ending) console.error(`Lost a database connection: ${error.message}`);
+  });
   try {
     await pool.query('SELECT 1');
   } catch (error) {

@@ -4,10 +4,8 @@ import type { Transaction } from '@/lib/database';
 
 // A device that meets a new generation pulls from the start and sends again what the server lacks.
 
-export async function renewGeneration(tx: Transaction, ownerId: string): Promise<string> {
-  const generation = randomUUID();
-  await tx.ledger.update({ where: { ownerId }, data: { generation } });
-  return generation;
+export async function renewGeneration(tx: Transaction, ownerId: string): Promise<void> {
+  await tx.ledger.update({ where: { ownerId }, data: { generation: randomUUID() } });
 }
 
 /** For every account, after a restore. */

@@ -10,13 +10,17 @@ import {
 
 import type { Transaction } from '@/lib/database';
 
+import type { Position } from './ledger';
 import { asJsonArray, Statement } from './statement';
 import { selectList, tables, type Kind, type Stored } from './tables';
 
-/** What the database holds of the rows that a batch names, each by its key. */
+/** What the database held, at one moment, of the rows that a batch names. */
 export type KnownRows = {
+  ledger: Position | null;
   /** Any account's. */
   rooms: Map<string, Stored['rooms']>;
+  /** Counted only for a batch that has a room op. */
+  liveRooms: number;
   /** Those that the batch edits. */
   participants: Map<string, Stored['participants']>;
   /** The room of each participant named, or null for another account's. */
@@ -25,21 +29,26 @@ export type KnownRows = {
   sessions: Map<string, Stored['sessions']>;
   marks: Map<string, Stored['marks']>;
   correctionOwners: Map<string, string>;
-  liveRooms: number;
   /** Derived once for each session named, stored or not. */
   sessionId: (session: SessionKey) => string;
 };
 
 type Found = {
+  ledger: Position | null;
   rooms?: Stored['rooms'][];
+  liveRooms?: number;
   participants?: Stored['participants'][];
   homes?: { id: string; roomId: string | null }[];
   tokens?: { qrToken: string }[];
   sessions?: Stored['sessions'][];
   marks?: Stored['marks'][];
   corrections?: { id: string; ownerId: string }[];
-  liveRooms?: number;
 };
+
+type Keys = Record<
+  'rooms' | 'edited' | 'participants' | 'tokens' | 'sessions' | 'corrections',
+  Set<string>
+> & { marks: MarkKey[] };
 
 function rememberSessionIds(): KnownRows['sessionId'] {
   const ids = new Map<string, string>();
@@ -77,22 +86,19 @@ function keysNamed(changes: Change[], sessionId: KnownRows['sessionId']): Keys {
   return keys;
 }
 
-type Keys = Record<
-  'rooms' | 'edited' | 'participants' | 'tokens' | 'sessions' | 'corrections',
-  Set<string>
-> & { marks: MarkKey[] };
-
 /** Reads, in one statement, all that is needed to judge and merge `changes`. */
 export async function readKnownRows(
-  tx: Transaction,
+  client: Transaction,
   ownerId: string,
   changes: Change[],
 ): Promise<KnownRows> {
   const sessionId = rememberSessionIds();
   const keys = keysNamed(changes, sessionId);
   const statement = new Statement();
-  const owner = statement.bind(ownerId, 'text');
-  const parts: string[] = [];
+  const owned = `"ownerId" = ${statement.bind(ownerId, 'text')}`;
+  const parts = [
+    `(SELECT to_json(l) FROM (SELECT generation, revision FROM "Ledger" WHERE ${owned}) l) AS ledger`,
+  ];
 
   // LIMIT keeps each lookup an index probe, whatever the planner believes of the table's size.
   function lookUp(
@@ -104,41 +110,40 @@ export async function readKnownRows(
     const columns = Object.entries(by);
     if (columns[0][1].length === 0) return;
     const types: Record<string, string> = tables[kind].columns;
-    const arrays = columns.map(([column, values]) => statement.bind(values, `${types[column]}[]`));
+    const arrays = columns.map(([column, values]) => statement.bindKeys(values, types[column]));
     const match = columns.map(([column], index) => `"${column}" = k${index}`).join(' AND ');
     const query = `SELECT t.* FROM unnest(${arrays}) k(${columns.map((_, index) => `k${index}`)}),
       LATERAL (SELECT ${select} FROM ${tables[kind].name} WHERE ${match} LIMIT 1) t`;
     parts.push(`${asJsonArray(query)} AS ${as}`);
   }
 
+  const home = `id, CASE WHEN ${owned} THEN "roomId" END AS "roomId"`;
   lookUp('rooms', 'rooms', { id: [...keys.rooms] });
   lookUp('participants', 'participants', { id: [...keys.edited] });
-  lookUp(
-    'homes',
-    'participants',
-    { id: [...keys.participants] },
-    `id, CASE WHEN "ownerId" = ${owner} THEN "roomId" END AS "roomId"`,
-  );
-  lookUp('tokens', 'participants', { qrToken: [...keys.tokens] }, '"qrToken"');
+  lookUp('homes', 'participants', { id: [...keys.participants] }, home);
+  lookUp('tokens', 'participants', { qrToken: [...keys.tokens].filter(Boolean) }, '"qrToken"');
   lookUp('sessions', 'sessions', { id: [...keys.sessions] });
   lookUp('marks', 'marks', {
     sessionId: keys.marks.map(sessionId),
     participantId: keys.marks.map((mark) => mark.participantId),
   });
   lookUp('corrections', 'corrections', { id: [...keys.corrections] }, 'id, "ownerId"');
-  parts.push(`(SELECT count(*)::int FROM "Room"
-    WHERE "ownerId" = ${owner} AND "deletedAt" IS NULL) AS "liveRooms"`);
+  if (changes.some(({ entity }) => entity === 'room'))
+    parts.push(
+      `(SELECT count(*)::int FROM "Room" WHERE ${owned} AND "deletedAt" IS NULL) AS "liveRooms"`,
+    );
 
-  const found = await statement.firstRow<Found>(tx, `SELECT ${parts}`);
+  const found = await statement.firstRow<Found>(client, `SELECT ${parts}`);
   return {
+    ledger: found.ledger,
     rooms: new Map(found.rooms?.map((row) => [row.id, row])),
+    liveRooms: found.liveRooms ?? 0,
     participants: new Map(found.participants?.map((row) => [row.id, row])),
     roomOfParticipant: new Map(found.homes?.map((row) => [row.id, row.roomId])),
     takenTokens: new Set(found.tokens?.map((row) => row.qrToken)),
     sessions: new Map(found.sessions?.map((row) => [sessionKeyOf(row), row])),
     marks: new Map(found.marks?.map((row) => [markKeyOf(row), row])),
     correctionOwners: new Map(found.corrections?.map((row) => [row.id, row.ownerId])),
-    liveRooms: found.liveRooms ?? 0,
     sessionId,
   };
 }

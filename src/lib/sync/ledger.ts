@@ -5,16 +5,17 @@ import { database, type Transaction } from '@/lib/database';
 export type Position = { generation: string; revision: number };
 
 const TRIES = 5;
-const UNIQUE_VIOLATION = '23505';
-const DEADLOCK = '40P01';
+// Not-null violation (see `writeRows`), unique violation and deadlock.
+const RACE_CODES = ['23502', '23505', '40P01'];
 
-/** Another account took an id between the read and the write. */
-export class IdTaken extends Error {}
+/** The account is not where the caller found it, so what it merged may be out of date. */
+export class LedgerMoved extends Error {}
 
-function lostARace(error: unknown): boolean {
+/** Whether another call of this account got in first, or another account took an id or a token. */
+export function lostARace(error: unknown): boolean {
   type RawQueryError = { meta?: { driverAdapterError?: { cause?: { originalCode?: string } } } };
   const code = (error as RawQueryError).meta?.driverAdapterError?.cause?.originalCode;
-  return error instanceof IdTaken || code === UNIQUE_VIOLATION || code === DEADLOCK;
+  return error instanceof LedgerMoved || RACE_CODES.includes(code ?? '');
 }
 
 /** Where the account stands, or undefined before its first sync. */

@@ -9,6 +9,11 @@ export class Statement {
     return `$${this.values.push(value)}::${type}`;
   }
 
+  /** For checked ids and tokens, which hold no comma. One string costs Prisma less than an array. */
+  bindKeys(keys: string[], type: string): string {
+    return `string_to_array(${this.bind(keys.join(), 'text')}, ',')::${type}[]`;
+  }
+
   async firstRow<Row>(client: Transaction, sql: string): Promise<Row> {
     const [row] = await client.$queryRawUnsafe<Row[]>(sql, ...this.values);
     return row;

@@ -1,10 +1,13 @@
 import type { Transaction } from '@/lib/database';
 
-import { IdTaken, type Position } from './ledger';
+import { LedgerMoved, type Position } from './ledger';
 import { Statement } from './statement';
 import { kinds, tables, type Kind, type StoredRows } from './tables';
 
-function upsert(kind: Kind, rows: string, owner: string, lastRevision: string): string {
+// If another account has stored the id since it was read, the null fails the whole statement.
+const KEEP_OWNER = `"ownerId" = CASE WHEN t."ownerId" = EXCLUDED."ownerId" THEN t."ownerId" END`;
+
+function upsert(kind: Kind, rows: string, lastRevision: string): string {
   const { name, key } = tables[kind];
   const columns = Object.entries(tables[kind].columns).filter(([column]) => column !== 'ownerId');
   const names = columns.map(([column]) => `"${column}"`);
@@ -12,49 +15,51 @@ function upsert(kind: Kind, rows: string, owner: string, lastRevision: string): 
   const updates = ['revision', ...names].map((column) => `${column} = EXCLUDED.${column}`);
   const record = columns.map(([column, type]) => `"${column}" ${type}`);
   return `INSERT INTO ${name} AS t ("ownerId", revision, ${names})
-    SELECT ${owner}, ${lastRevision} + ordinality, ${values}
-    FROM ROWS FROM (json_to_recordset(${rows}) AS (${record})) WITH ORDINALITY
-    ON CONFLICT (${key}) DO UPDATE SET ${updates} WHERE t."ownerId" = ${owner}
-    RETURNING 1`;
+    SELECT "ownerId", ${lastRevision} + ordinality, ${values}
+    FROM locked, ROWS FROM (json_to_recordset(${rows}) AS (${record})) WITH ORDINALITY
+    ON CONFLICT (${key}) DO UPDATE SET ${KEEP_OWNER}, ${updates}`;
 }
 
 /**
- * Stores `rows` in one statement, each under the account's next revision, and erases the contents
- * of the deleted rooms among them. The caller holds the account's lock.
+ * Stores `rows`, each under the account's next revision, and erases the contents of the deleted
+ * rooms among them. It is one statement, which locks the account and writes nothing unless the
+ * account still stands at `ledger`.
  */
 export async function writeRows(
-  tx: Transaction,
+  client: Transaction,
   ownerId: string,
   ledger: Position,
   rows: StoredRows,
 ): Promise<Position> {
-  const written = kinds.filter((kind) => rows[kind].length > 0);
-  if (written.length === 0) return ledger;
   const statement = new Statement();
   const owner = statement.bind(ownerId, 'text');
   const steps: string[] = [];
   let { revision } = ledger;
 
-  for (const kind of written) {
+  for (const kind of kinds.filter((kind) => rows[kind].length > 0)) {
     const json = statement.bind(JSON.stringify(rows[kind]), 'json');
-    steps.push(`${kind} AS (${upsert(kind, json, owner, statement.bind(revision, 'int'))})`);
+    steps.push(`${kind} AS (${upsert(kind, json, statement.bind(revision, 'int'))})`);
     revision += rows[kind].length;
   }
+  if (steps.length === 0) return ledger;
 
   const deletedRooms = rows.rooms.filter((room) => room.deletedAt).map((room) => room.id);
   if (deletedRooms.length > 0) {
     const inDeletedRoom = `"roomId" = ANY(${statement.bind(deletedRooms, 'uuid[]')})`;
     for (const kind of kinds.filter((kind) => kind !== 'rooms'))
-      steps.push(`erased_${kind} AS (
-        DELETE FROM ${tables[kind].name} WHERE "ownerId" = ${owner} AND ${inDeletedRoom})`);
+      steps.push(`erased_${kind} AS (DELETE FROM ${tables[kind].name}
+        WHERE "ownerId" = (SELECT "ownerId" FROM locked) AND ${inDeletedRoom})`);
   }
 
-  const { count } = await statement.firstRow<{ count: number }>(
-    tx,
-    `WITH ${steps}
-    UPDATE "Ledger" SET revision = ${statement.bind(revision, 'int')} WHERE "ownerId" = ${owner}
-    RETURNING (${written.map((kind) => `(SELECT count(*) FROM ${kind})`).join(' + ')})::int AS count`,
+  const written = await statement.firstRow<object | undefined>(
+    client,
+    `WITH locked AS (
+      UPDATE "Ledger" SET revision = ${statement.bind(revision, 'int')}
+      WHERE "ownerId" = ${owner} AND revision = ${statement.bind(ledger.revision, 'int')}
+        AND generation = ${statement.bind(ledger.generation, 'uuid')}
+      RETURNING "ownerId"
+    ), ${steps} SELECT * FROM locked`,
   );
-  if (count !== revision - ledger.revision) throw new IdTaken();
+  if (!written) throw new LedgerMoved();
   return { ...ledger, revision };
 }

@@ -8,7 +8,7 @@ import { readSettings } from '@/lib/settings';
 import { postgresUrl } from '@/lib/testing/fresh-database';
 import { createScratch, type Scratch } from '@/lib/testing/scratch';
 
-import { database, signingSecret } from '..';
+import { database, signingSecret, type Transaction } from '..';
 import { openEmbedded } from '../embedded';
 import { closeDatabase, openDatabase } from '../open';
 
@@ -71,17 +71,23 @@ test('a transaction that fails at its commit is reported as failed', async () =>
     await tx.$executeRaw`INSERT INTO late VALUES (1), (1)`;
   });
   await expect(failsAtCommit).rejects.toThrow();
+  await database().$executeRaw`CREATE TABLE late (n int UNIQUE DEFERRABLE INITIALLY DEFERRED)`;
+  await expect(database().$executeRaw`INSERT INTO late VALUES (1), (1)`).rejects.toThrow(
+    'late_n_key',
+  );
   await expect(addUser('next')).resolves.toMatchObject({ id: 'next' });
 });
 
 describe.skipIf(postgresUrl)('the embedded database', () => {
   test('syncs its log to the disk before a commit returns', async () => {
     await open();
+    await addUser('renamed');
     const fsync = vi.spyOn(fs, 'fsyncSync');
     const log = inFolder('database/pg_wal');
     for (const id of ['a', 'b', 'c']) {
       fsync.mockClear();
-      await database().$transaction((tx) => tx.user.create({ data: { id, name: id, email: id } }));
+      const rename = (client: Transaction) => client.$executeRaw`UPDATE "User" SET name = ${id}`;
+      await (id === 'b' ? database().$transaction(rename) : rename(database()));
       const logFiles = fs.readdirSync(log).map((name) => fs.statSync(path.join(log, name)).ino);
       expect(logFiles).toContain(fs.fstatSync(fsync.mock.lastCall![0]).ino);
     }
