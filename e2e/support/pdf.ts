@@ -55,7 +55,12 @@ export async function readPdf(pdf: Buffer): Promise<PdfPage[]> {
     const texts = (await page.getTextContent()).items.flatMap((item) => {
       if (!('str' in item) || !item.str.trim()) return [];
       const [left, up] = item.transform.slice(4).map((points: number) => points * MM_PER_POINT);
-      return { text: item.str.trim(), left, right: left + item.width * MM_PER_POINT, y: height - up };
+      return {
+        text: item.str.trim(),
+        left,
+        right: left + item.width * MM_PER_POINT,
+        y: height - up,
+      };
     });
     pages.push({ width, height, texts, lines: linesOf(texts) });
   }

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -15,17 +15,17 @@ export type Chooser = {
   onChange: (value: number | null) => void;
 };
 
-/** Fields that each open their options right below, one at a time. */
+/** A grid of fields, with the open one's options below it. */
 export function Choosers({ choosers }: { choosers: Chooser[] }): ReactElement {
   const [open, setOpen] = useState<string | null>(null);
+  const opened = choosers.find(({ label }) => label === open);
   return (
-    <View style={styles.fields}>
-      {choosers.map((chooser) => {
-        const { label, options, value } = chooser;
-        const chosen = options.find((option) => option.value === value)?.label ?? 'Choose';
-        return (
-          <Fragment key={label}>
-            <View style={styles.field}>
+    <>
+      <View style={styles.fields}>
+        {choosers.map(({ label, options, value }) => {
+          const chosen = options.find((option) => option.value === value)?.label ?? 'Choose';
+          return (
+            <View key={label} style={styles.field}>
               <Labelled label={label}>
                 <Tap
                   aria-label={`${label}: ${chosen}`}
@@ -40,15 +40,15 @@ export function Choosers({ choosers }: { choosers: Chooser[] }): ReactElement {
                 </Tap>
               </Labelled>
             </View>
-            {open === label && (
-              <View style={styles.options}>
-                <Pills {...chooser} />
-              </View>
-            )}
-          </Fragment>
-        );
-      })}
-    </View>
+          );
+        })}
+      </View>
+      {opened && (
+        <Labelled label={`Choose for “${opened.label}”`}>
+          <Pills {...opened} />
+        </Labelled>
+      )}
+    </>
   );
 }
 
@@ -60,5 +60,4 @@ const styles = StyleSheet.create({
   box: { ...boxSurface, alignItems: 'center', flexDirection: 'row', gap: space.xs },
   openBox: { borderColor: color.brand },
   chosen: { flex: 1 },
-  options: { width: '100%' },
 });

@@ -73,7 +73,11 @@ export function MappingPanel({ draft, onChange }: Props): ReactElement {
     <Panel>
       <Choosers choosers={file.sheets.length > 1 ? [sheetChooser, ...choosers] : choosers} />
       {twin !== null && (
-        <Notice tone="amber" title={`Column ${columnLetter(twin)} also holds names`} detail="They are not in this import. If they are participants, import that column afterwards." />
+        <Notice
+          tone="amber"
+          title={`Column ${columnLetter(twin)} also holds names`}
+          detail="They are not in this import. If they are participants, import that column afterwards."
+        />
       )}
     </Panel>
   );

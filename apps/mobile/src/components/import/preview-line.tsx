@@ -1,9 +1,11 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/row';
 import { StatusLabel } from '@/components/ui/status-label';
 import { TickRow } from '@/components/ui/tick-row';
+import { useWide } from '@/components/ui/use-wide';
 import { groupOf, type PreviewRow, type Reason } from '@/lib/roster/preview';
 
 const REASONS: Record<Reason, string> = {
@@ -22,10 +24,15 @@ type Props = { row: PreviewRow; onTick: (ticked: boolean) => void };
 export function PreviewLine({ row, onTick }: Props): ReactElement {
   const words = {
     title: row.name || '(no name)',
-    caption: [`Row ${row.rowNumber}`, row.externalId].filter(Boolean).join(' · '),
+    caption: `Row ${row.rowNumber}${row.externalId && ` · ID ${row.externalId}`}`,
   };
   const tone = groupOf(row) === 'duplicate' ? 'amber' : 'grey';
-  const label = row.reason && <StatusLabel tone={tone} label={REASONS[row.reason]} />;
+  const wide = useWide();
+  const label = (
+    <View style={wide && styles.column}>
+      {row.reason && <StatusLabel tone={tone} label={REASONS[row.reason]} />}
+    </View>
+  );
   return row.canTick ? (
     <TickRow {...words} ticked={row.reason === null} onChange={onTick}>
       {label}
@@ -36,3 +43,7 @@ export function PreviewLine({ row, onTick }: Props): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { alignItems: 'flex-end', minWidth: 170 },
+});

@@ -13,8 +13,8 @@ type Props = {
   label: string;
   icon: LucideIcon;
   look?: 'solid' | 'soft';
-  disabled?: boolean;
-  build: (progress: Progress) => Promise<PrintDocument>;
+  /** Null while there is nothing to print. */
+  build: ((progress: Progress) => Promise<PrintDocument>) | null;
   deliver: (built: PrintDocument) => Promise<void>;
 };
 
@@ -31,6 +31,7 @@ export function PdfButton({ build, deliver, ...button }: Props): ReactElement {
   );
 
   function start(): void {
+    if (!build) return;
     job.current = new AbortController();
     const { signal } = job.current;
     setPercent(0);
@@ -62,7 +63,7 @@ export function PdfButton({ build, deliver, ...button }: Props): ReactElement {
           <AppText kind="caption" ink="grey">{`Preparing the PDF, ${percent}%`}</AppText>
         </View>
       )}
-      <Button {...button} busy={percent !== null} onPress={start} />
+      <Button {...button} disabled={!build} busy={percent !== null} onPress={start} />
     </View>
   );
 }

@@ -17,8 +17,11 @@ export function PrintCardsButton({ people }: { people: Participant[] }): ReactEl
     <PdfButton
       label={`Print ${plural(people.length, 'card')}`}
       icon={Printer}
-      disabled={people.length === 0}
-      build={(progress) => buildCardSheet({ roomName: room.name, people, members }, progress)}
+      build={
+        people.length === 0
+          ? null
+          : (progress) => buildCardSheet({ roomName: room.name, people, members }, progress)
+      }
       deliver={printPdf}
     />
   );

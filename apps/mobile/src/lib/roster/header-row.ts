@@ -74,7 +74,9 @@ function isTitle(row: SheetRow, below: SheetRow[]): boolean {
   const alike = shareOf(filledCellsOf(below, column), looksLikeTitle) > 0.5;
   const narrower = shareOf(below, (other) => filledCount(other) > filledCount(row)) > 0.5;
   const setApart = narrower && below[0].number > row.number + 1;
-  return filledCount(row) === 1 && (looksLikeTitle(row.cells[column]) ? narrower || !alike : setApart);
+  return (
+    filledCount(row) === 1 && (looksLikeTitle(row.cells[column]) ? narrower || !alike : setApart)
+  );
 }
 
 /** Words on top of a column of numbers or e-mail addresses. */

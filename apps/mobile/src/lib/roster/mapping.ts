@@ -107,7 +107,8 @@ export function guessMapping(sheet: Sheet): Mapping {
 export function twinOfNameColumn({ rows }: Sheet, { header, nameColumns }: Mapping): number | null {
   const headings = headingsAt(rows, header);
   const twin = headings.findIndex(
-    (heading, column) => heading && heading === headings[nameColumns[0]] && !nameColumns.includes(column),
+    (heading, column) =>
+      heading && heading === headings[nameColumns[0]] && !nameColumns.includes(column),
   );
   return twin < 0 ? null : twin;
 }

@@ -32,7 +32,10 @@ test('a long sheet reports its progress and stops when it is cancelled', async (
   const seen: number[] = [];
   const onProgress = (done: number) => seen.push(done) === 2 && job.abort();
   await expect(
-    buildCardSheet({ roomName: 'Judo', people, members: people }, { signal: job.signal, onProgress }),
+    buildCardSheet(
+      { roomName: 'Judo', people, members: people },
+      { signal: job.signal, onProgress },
+    ),
   ).rejects.toThrow('Cancelled');
   expect(seen).toHaveLength(2);
   expect(seen[1]).toBeGreaterThan(seen[0]);

@@ -27,17 +27,20 @@ export default function ReportTab(): ReactElement {
       empty={<NoReportPanel period={period} loading={!report} error={error} />}
     >
       <PeriodFields period={period} onChange={setPeriod}>
-        {filled && (
-          <PdfButton
-            label="Export PDF"
-            look="soft"
-            icon={FileDown}
-            build={(progress) =>
-              buildReportSheet({ roomName: room.name, period, report: filled, openDates }, progress)
-            }
-            deliver={sharePdf}
-          />
-        )}
+        <PdfButton
+          label="Export PDF"
+          look="soft"
+          icon={FileDown}
+          build={
+            filled &&
+            ((progress) =>
+              buildReportSheet(
+                { roomName: room.name, period, report: filled, openDates },
+                progress,
+              ))
+          }
+          deliver={sharePdf}
+        />
       </PeriodFields>
       {openDates.length > 0 && (
         <Notice
