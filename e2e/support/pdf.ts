@@ -16,16 +16,17 @@ export type PdfPage = { width: number; height: number; texts: PdfText[]; lines: 
 /** Presses a button that opens the print dialog, and gives the PDF that the dialog would save. */
 export async function printedPdf(page: Page, button: string): Promise<Buffer> {
   await page.evaluate(`{
-    window.printedHtml = null;
+    let give;
+    window.printedHtml = new Promise((resolve) => (give = resolve));
     document.addEventListener('load', ({ target }) => {
-      target.contentWindow.onbeforeprint = () => (window.printedHtml = target.srcdoc);
+      target.contentWindow.onbeforeprint = () => give(target.srcdoc);
     }, { capture: true, once: true });
   }`);
   await page.getByRole('button', { name: button }).click();
-  const html = await (await page.waitForFunction('window.printedHtml')).jsonValue();
+  const html = await page.evaluate<string>('window.printedHtml');
   await expect(page.getByRole('progressbar')).toBeHidden();
   const paper = await page.context().newPage();
-  await paper.setContent(String(html));
+  await paper.setContent(html);
   const pdf = await paper.pdf({ preferCSSPageSize: true });
   await paper.close();
   return pdf;
