@@ -99,9 +99,7 @@ test('200 offline scans survive a reload and all reach the server', async ({
   await openScanner(page);
   for (let count = 2; count <= 200; count += 2) {
     await showCodes(page, room.people[count - 2].card, room.people[count - 1].card);
-    await page.waitForFunction(
-      `document.querySelector('[data-testid=counter]').textContent === '${count}/200'`,
-    );
+    await expect(counter(page)).toHaveText(`${count}/200`);
   }
   await page.reload();
   await expect(shown(page, '200 waiting to sync')).toBeVisible();
