@@ -19,14 +19,14 @@ export async function printedPdf(page: Page, button: string): Promise<Buffer> {
     let give;
     window.printedHtml = new Promise((resolve) => (give = resolve));
     document.addEventListener('load', ({ target }) => {
-      target.contentWindow.onbeforeprint = () => give(target.srcdoc);
+      target.contentWindow.onbeforeprint = () => give(target.contentDocument.documentElement.outerHTML);
     }, { capture: true, once: true });
   }`);
   await page.getByRole('button', { name: button }).click();
   const html = await page.evaluate<string>('window.printedHtml');
   await expect(page.getByRole('progressbar')).toBeHidden();
   const paper = await page.context().newPage();
-  await paper.setContent(html);
+  await paper.setContent(`<!DOCTYPE html>${html}`);
   const pdf = await paper.pdf({ preferCSSPageSize: true });
   await paper.close();
   return pdf;

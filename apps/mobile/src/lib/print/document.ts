@@ -1,6 +1,12 @@
 export type Orientation = 'portrait' | 'landscape';
 
-export type PrintDocument = { title: string; orientation: Orientation; html: string };
+/** `head` and `pages` are HTML; together they can run to many megabytes. */
+export type PrintDocument = {
+  title: string;
+  orientation: Orientation;
+  head: string;
+  pages: string[];
+};
 
 export type Progress = {
   signal?: AbortSignal;
@@ -26,12 +32,12 @@ export function chunksOf<Item>(items: Item[], size: number): Item[][] {
 }
 
 /** Draws pages in turn, pausing often so that the screen stays alive. */
-export async function drawPages<Page>(
+export async function drawPages<Page, Drawn>(
   pages: Page[],
-  draw: (page: Page, index: number) => string | Promise<string>,
-  { signal, onProgress }: Progress,
-): Promise<string[]> {
-  const drawn: string[] = [];
+  draw: (page: Page, index: number) => Drawn | Promise<Drawn>,
+  { signal, onProgress }: Progress = {},
+): Promise<Drawn[]> {
+  const drawn: Drawn[] = [];
   let sliceStart = performance.now();
   for (const page of pages) {
     drawn.push(await draw(page, drawn.length));
@@ -55,8 +61,7 @@ export function documentOf(
   pages: string[],
 ): PrintDocument {
   const [width, height] = A4_MM[orientation];
-  const html = `<!DOCTYPE html>
-<html lang="en"><head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>
+  const head = `<meta charset="utf-8"><title>${escapeHtml(title)}</title><style>
 @page { size: ${width}mm ${height}mm; margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
@@ -64,6 +69,10 @@ body { color: #000; font-family: Helvetica, Arial, sans-serif; overflow-wrap: an
 section { width: ${width}mm }
 section + section { page-break-before: always }
 ${css}
-</style></head><body>${pages.map((page) => `<section>${page}</section>`).join('\n')}</body></html>`;
-  return { title, orientation, html };
+</style>`;
+  return { title, orientation, head, pages: pages.map((page) => `<section>${page}</section>`) };
+}
+
+export function htmlOf({ head, pages }: Pick<PrintDocument, 'head' | 'pages'>): string {
+  return `<!DOCTYPE html><html lang="en"><head>${head}</head><body>${pages.join('')}</body></html>`;
 }

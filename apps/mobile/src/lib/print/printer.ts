@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import type { PrintDocument } from './document';
+import { htmlOf, type PrintDocument } from './document';
 
 const A4_POINTS = { portrait: { width: 595, height: 842 }, landscape: { width: 842, height: 595 } };
 
@@ -14,15 +14,15 @@ function fileNameOf(title: string): string {
   return `${[...plain].slice(0, MAX_NAME_CHARACTERS).join('').trim()}.pdf`;
 }
 
-async function savePdf({ title, orientation, html }: PrintDocument): Promise<string> {
+async function savePdf(saved: PrintDocument): Promise<string> {
   const { uri } = await printToFileAsync({
-    html,
-    ...A4_POINTS[orientation],
+    html: htmlOf(saved),
+    ...A4_POINTS[saved.orientation],
     margins: { top: 0, right: 0, bottom: 0, left: 0 },
     // Otherwise Android follows the phone's font size, and the text outgrows its page.
     textZoom: 100,
   });
-  const named = new File(Paths.cache, fileNameOf(title));
+  const named = new File(Paths.cache, fileNameOf(saved.title));
   await new File(uri).move(named, { overwrite: true });
   return named.uri;
 }

@@ -1,7 +1,7 @@
-import type { PrintDocument } from './document';
+import { drawPages, htmlOf, type PrintDocument } from './document';
 
 // Nothing is laid out until the browser prints, which would freeze the page for a long document.
-const PRINT_ONLY = '<style media="screen">body { display: none }</style></head>';
+const PRINT_ONLY = '<style media="screen">body { display: none }</style>';
 
 let frame: HTMLIFrameElement | undefined;
 
@@ -12,7 +12,7 @@ export function releasePdf(): void {
 }
 
 /** Opens the browser's print dialog, from which the PDF can also be saved. */
-export async function printPdf({ title, html }: PrintDocument): Promise<void> {
+export async function printPdf({ title, head, pages }: PrintDocument): Promise<void> {
   releasePdf();
   const own = (frame = document.createElement('iframe'));
   own.title = title;
@@ -20,11 +20,12 @@ export async function printPdf({ title, html }: PrintDocument): Promise<void> {
   own.setAttribute('aria-hidden', 'true');
   own.setAttribute('sandbox', 'allow-same-origin allow-modals');
   own.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
-  own.srcdoc = html.replace('</head>', PRINT_ONLY);
+  own.srcdoc = htmlOf({ head: head + PRINT_ONLY, pages: [] });
   await new Promise((loaded) => {
     own.onload = loaded;
     document.body.append(own);
   });
+  await drawPages(pages, (page) => own.contentDocument?.body.insertAdjacentHTML('beforeend', page));
   // Browsers name the saved file after the outer page.
   const pageTitle = document.title;
   document.title = title;

@@ -22,8 +22,8 @@ const numbered = (count: number) =>
 
 test('only a namesake’s card shows an external ID, also when it is reprinted alone', async () => {
   const members = peopleNamed(['Ken Ito', 'ken ito', 'Mara Voigt']);
-  const { html } = await buildCardSheet({ roomName: 'Judo', people: members.slice(1), members });
-  expect(html.match(/ID-\d/g)).toEqual(['ID-1']);
+  const { pages } = await buildCardSheet({ roomName: 'Judo', people: members.slice(1), members });
+  expect(pages[0].match(/ID-\d/g)).toEqual(['ID-1']);
 });
 
 test('a long sheet reports its progress and stops when it is cancelled', async () => {
