@@ -1,8 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { findChromium } from '../../scripts/lib/browser';
-import { expect, test } from '../support/server';
-import { setUpDoor } from './door';
+import { counter, expect, markRow, openScanner, scan, shown, test } from '../support/app';
 
 // A name that is not localhost, and so no secure context, yet leads to this machine.
 const LAN_NAME = 'attendance.test';
@@ -43,6 +42,7 @@ test('signed in and offline at once, it reloads and scans, within its own origin
   page,
   context,
   server,
+  organizer,
 }) => {
   const origins = new Set<string>();
   const violations: string[] = [];
@@ -51,15 +51,16 @@ test('signed in and offline at once, it reloads and scans, within its own origin
   await context.addInitScript(
     "addEventListener('securitypolicyviolation', (event) => violated(event.violatedDirective))",
   );
-  const door = await setUpDoor(page, server.url);
-  await door.signIn();
+  const { people } = await organizer.addRoom();
+  await organizer.signIn(page);
 
   // Playwright's offline switch alone leaves the service worker connected.
   await Promise.all([server.stop('SIGKILL'), context.setOffline(true)]);
   try {
     await page.reload();
-    await door.openScanner();
-    await door.scan('Ana', 1);
+    await openScanner(page);
+    await scan(page, people[0]);
+    await expect(counter(page)).toHaveText('1/13');
   } finally {
     await server.restart();
   }
@@ -75,13 +76,17 @@ test('once cached, it leaves the API to the server', async ({ page }) => {
   expect((await page.goto('/rooms?x'))?.status()).toBe(401);
 });
 
-test('on plain HTTP in a local network, attendance is taken by hand', async ({ page, server }) => {
-  const door = await setUpDoor(page, server.url);
-  await door.signIn(server.url.replace('127.0.0.1', LAN_NAME));
+test('on plain HTTP in a local network, attendance is taken by hand', async ({
+  page,
+  organizer,
+}) => {
+  const room = await organizer.addRoom();
+  await page.goto(organizer.url.replace('127.0.0.1', LAN_NAME));
+  await organizer.enterPassword(page);
   expect(await page.evaluate('isSecureContext')).toBe(false);
 
-  await door.openScanner();
-  await expect(page.getByText(/HTTPS/).first()).toBeVisible();
-  await page.getByText('Bo Chen').last().click();
-  await expect.poll(door.marksOnServer).toBe(1);
+  await openScanner(page);
+  await expect(shown(page, 'The camera needs HTTPS')).toBeVisible();
+  await markRow(page, 'Ana Lima').click();
+  await expect.poll(async () => (await organizer.stored(room)).marks).toHaveLength(1);
 });

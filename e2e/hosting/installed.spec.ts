@@ -3,13 +3,14 @@ import { mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promi
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { test as base, expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { glob } from 'tinyglobby';
 
 import { ROOT } from '../../scripts/lib/tools';
 import { buildServiceWorker } from '../../scripts/targets/service-worker';
+import { expect, openScanner, scan, shown, test as base } from '../support/app';
+import { Organizer } from '../support/organizer';
 import { startServer, type RunningServer } from '../support/server-process';
-import { setUpDoor } from './door';
 
 const test = base.extend<{ installed: { server: RunningServer; web: string } }>({
   installed: [
@@ -27,6 +28,7 @@ const test = base.extend<{ installed: { server: RunningServer; web: string } }>(
     },
     { timeout: 600_000 },
   ],
+  organizer: async ({ installed }, use) => use(await Organizer.register(installed.server.url)),
 });
 
 /** Makes of a web build a later one that shares no script, and not its decoder, with it. */
@@ -44,28 +46,29 @@ async function upgrade(web: string) {
 
 const mainScript = (page: Page) => page.locator('script[src]').first().getAttribute('src');
 
-test('installed from `npm pack`, it takes attendance', async ({ page, installed }) => {
-  const door = await setUpDoor(page, installed.server.url);
-  await door.signIn();
-  await door.openScanner();
-  await door.scan('Ana');
-  await expect.poll(door.marksOnServer).toBe(1);
+test('installed from `npm pack`, it takes attendance', async ({ page, organizer }) => {
+  const room = await organizer.addRoom();
+  await organizer.signIn(page);
+  await openScanner(page);
+  await scan(page, room.people[0]);
+  await expect.poll(async () => (await organizer.stored(room)).marks).toHaveLength(1);
 });
 
 test('an upgrade leaves an open page working, and the next load is new with the queue kept', async ({
   page,
   context,
+  organizer,
   installed: { server, web },
 }) => {
-  const door = await setUpDoor(page, server.url);
-  await door.signIn();
+  const room = await organizer.addRoom();
+  await organizer.signIn(page);
   let loads = 0;
   page.on('load', () => loads++);
 
   await upgrade(web);
   await page.evaluate(`new Promise((takenOver) => {
     const workers = navigator.serviceWorker;
-    workers.oncontrollerchange = () => (workers.controller.onstatechange = takenOver);
+    workers.oncontrollerchange = takenOver;
     document.dispatchEvent(new Event('visibilitychange'));
   }).then(() => {})`);
   await server.stop();
@@ -74,23 +77,22 @@ test('an upgrade leaves an open page working, and the next load is new with the 
 
   // A second page must not take the first one's files away.
   const second = await context.newPage();
-  await second.goto(`${server.url}/icons`);
+  await second.goto(`${server.url}/account`);
   expect(await mainScript(second)).toContain('-next.js');
   await second.close();
 
-  await door.openScanner();
-  await door.scan('Ana', 1);
-  await door.scan('Bo', 2);
+  await openScanner(page);
+  await scan(page, room.people[0], room.people[1]);
   expect(loads).toBe(0);
   expect(await mainScript(page)).not.toContain('-next.js');
 
   await page.reload();
   expect(await mainScript(page)).toContain('-next.js');
-  await expect(page.getByText('2 waiting to sync').last()).toBeVisible();
+  await expect(shown(page, '2 waiting to sync')).toBeVisible();
 
   await page.goto('about:blank');
   await server.restart();
   await page.goto(server.url);
-  await expect.poll(door.marksOnServer).toBe(2);
+  await expect.poll(async () => (await organizer.stored(room)).marks).toHaveLength(2);
   expect(await page.evaluate('caches.keys()')).toHaveLength(1);
 });
