@@ -48,6 +48,6 @@ export function useDayList({ roomId, date }: SessionKey, shown = true): DayList 
     setQuery,
     filter,
     setFilter: (next) => setView({ filter: next, kept: [] }),
-    keepListed: (id) => setView({ filter, kept: [...kept, id] }),
+    keepListed: (id) => setView((view) => ({ ...view, kept: [...view.kept, id] })),
   };
 }
