@@ -105,7 +105,7 @@ export async function readKnownRows(
     as: keyof Found,
     kind: Kind,
     by: Record<string, string[]>,
-    select = selectList(kind),
+    { select = selectList(kind), only = 'true' } = {},
   ): void {
     const columns = Object.entries(by);
     if (columns[0][1].length === 0) return;
@@ -113,21 +113,29 @@ export async function readKnownRows(
     const arrays = columns.map(([column, values]) => statement.bindKeys(values, types[column]));
     const match = columns.map(([column], index) => `"${column}" = k${index}`).join(' AND ');
     const query = `SELECT t.* FROM unnest(${arrays}) k(${columns.map((_, index) => `k${index}`)}),
-      LATERAL (SELECT ${select} FROM ${tables[kind].name} WHERE ${match} LIMIT 1) t`;
+      LATERAL (SELECT ${select} FROM ${tables[kind].name} WHERE ${match} LIMIT 1) t WHERE ${only}`;
     parts.push(`${asJsonArray(query)} AS ${as}`);
   }
 
   const home = `id, CASE WHEN ${owned} THEN "roomId" END AS "roomId"`;
   lookUp('rooms', 'rooms', { id: [...keys.rooms] });
   lookUp('participants', 'participants', { id: [...keys.edited] });
-  lookUp('homes', 'participants', { id: [...keys.participants] }, home);
-  lookUp('tokens', 'participants', { qrToken: [...keys.tokens].filter(Boolean) }, '"qrToken"');
+  lookUp('homes', 'participants', { id: [...keys.participants] }, { select: home });
+  lookUp(
+    'tokens',
+    'participants',
+    { qrToken: [...keys.tokens].filter(Boolean) },
+    { select: '"qrToken"' },
+  );
   lookUp('sessions', 'sessions', { id: [...keys.sessions] });
-  lookUp('marks', 'marks', {
-    sessionId: keys.marks.map(sessionId),
-    participantId: keys.marks.map((mark) => mark.participantId),
-  });
-  lookUp('corrections', 'corrections', { id: [...keys.corrections] }, 'id, "ownerId"');
+  if (keys.marks.length > 0) {
+    // A session that is not stored has no marks to look for.
+    const named = statement.bindKeys([...keys.sessions], 'uuid');
+    const only = `k0 = ANY(ARRAY(SELECT id FROM "Session" WHERE id = ANY(${named})))`;
+    const participantId = keys.marks.map((mark) => mark.participantId);
+    lookUp('marks', 'marks', { sessionId: keys.marks.map(sessionId), participantId }, { only });
+  }
+  lookUp('corrections', 'corrections', { id: [...keys.corrections] }, { select: 'id, "ownerId"' });
   if (changes.some(({ entity }) => entity === 'room'))
     parts.push(
       `(SELECT count(*)::int FROM "Room" WHERE ${owned} AND "deletedAt" IS NULL) AS "liveRooms"`,

@@ -11,6 +11,8 @@ import type { Page } from './pull';
 import { invalid } from './refusals';
 import { writeRows } from './write-rows';
 
+const MERGED_KINDS = ['rooms', 'participants', 'sessions', 'marks'] as const;
+
 type ReadOp = { id: string; change: Change | string };
 
 /** `page` is there when the caller's pull needs no query. */
@@ -34,13 +36,14 @@ async function mergeAndWrite(
   const before = known.ledger;
   if (!before || isAhead(cursor, before)) throw new LedgerMoved();
 
+  const overwritten = MERGED_KINDS.filter((kind) => known[kind].size > 0);
   const batch = new Batch(owner, known);
   const results = ops.map(({ id, change }) => {
     const refusal = typeof change === 'string' ? invalid(change) : batch.apply(change);
     return { id, status: 200, ...refusal };
   });
   const rows = batch.changedRows();
-  const ledger = await writeRows(client, owner.id, before, rows);
+  const ledger = await writeRows(client, owner.id, before, rows, overwritten);
 
   if (revisionSeen(cursor, before.generation) < before.revision) return { results, ledger };
   // A device that was up to date lacks only what it just changed, at most two rows an op.

@@ -7,7 +7,7 @@ import { kinds, tables, type Kind, type StoredRows } from './tables';
 // If another account has stored the id since it was read, the null fails the whole statement.
 const KEEP_OWNER = `"ownerId" = CASE WHEN t."ownerId" = EXCLUDED."ownerId" THEN t."ownerId" END`;
 
-function upsert(kind: Kind, rows: string, lastRevision: string): string {
+function insert(kind: Kind, rows: string, lastRevision: string, overwrite: boolean): string {
   const { name, key } = tables[kind];
   const columns = Object.entries(tables[kind].columns).filter(([column]) => column !== 'ownerId');
   const names = columns.map(([column]) => `"${column}"`);
@@ -17,19 +17,21 @@ function upsert(kind: Kind, rows: string, lastRevision: string): string {
   return `INSERT INTO ${name} AS t ("ownerId", revision, ${names})
     SELECT "ownerId", ${lastRevision} + ordinality, ${values}
     FROM locked, ROWS FROM (json_to_recordset(${rows}) AS (${record})) WITH ORDINALITY
-    ON CONFLICT (${key}) DO UPDATE SET ${KEEP_OWNER}, ${updates}`;
+    ${overwrite ? `ON CONFLICT (${key}) DO UPDATE SET ${KEEP_OWNER}, ${updates}` : ''}`;
 }
 
 /**
  * Stores `rows`, each under the account's next revision, and erases the contents of the deleted
  * rooms among them. It is one statement, which locks the account and writes nothing unless the
- * account still stands at `ledger`.
+ * account still stands at `ledger`. Rows of a kind that is not `overwritten` must be new, which
+ * spares a lookup for each.
  */
 export async function writeRows(
   client: Transaction,
   ownerId: string,
   ledger: Position,
   rows: StoredRows,
+  overwritten: Kind[] = [],
 ): Promise<Position> {
   const statement = new Statement();
   const owner = statement.bind(ownerId, 'text');
@@ -38,7 +40,8 @@ export async function writeRows(
 
   for (const kind of kinds.filter((kind) => rows[kind].length > 0)) {
     const json = statement.bind(JSON.stringify(rows[kind]), 'json');
-    steps.push(`${kind} AS (${upsert(kind, json, statement.bind(revision, 'int'))})`);
+    const last = statement.bind(revision, 'int');
+    steps.push(`${kind} AS (${insert(kind, json, last, overwritten.includes(kind))})`);
     revision += rows[kind].length;
   }
   if (steps.length === 0) return ledger;

@@ -24,6 +24,7 @@ beforeAll(async () => {
 afterEach(async () => {
   vi.restoreAllMocks();
   await closeDatabase();
+  vi.useRealTimers();
 });
 afterAll(() => scratch.remove());
 
@@ -91,6 +92,22 @@ describe.skipIf(postgresUrl)('the embedded database', () => {
       const logFiles = fs.readdirSync(log).map((name) => fs.statSync(path.join(log, name)).ino);
       expect(logFiles).toContain(fs.fstatSync(fsync.mock.lastCall![0]).ino);
     }
+  });
+
+  test('vacuums and checkpoints on a timer', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    await open();
+    await addUser('counted');
+    const state = async () => {
+      const [row] = await database().$queryRaw<{ users: number; checkpoint: string }[]>`
+        SELECT reltuples::int AS users, (pg_control_checkpoint()).checkpoint_lsn::text AS checkpoint
+        FROM pg_class WHERE relname = 'User'`;
+      return row;
+    };
+    const before = await state();
+    vi.advanceTimersByTime(5 * 60_000);
+    await vi.waitUntil(async () => (await state()).checkpoint !== before.checkpoint, 30_000);
+    expect((await state()).users).toBe(await database().user.count());
   });
 
   test('refuses a folder that is in use, in one line', async () => {
