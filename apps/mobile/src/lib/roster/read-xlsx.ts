@@ -1,5 +1,5 @@
 import { unzipSync, zipSync } from 'fflate';
-import { read, type CellObject, type WorkBook, type WorkSheet } from 'xlsx';
+import { read, type CellObject, type Sheet as Grid, type WorkBook } from 'xlsx';
 
 import {
   MAX_COLUMNS,
@@ -44,7 +44,7 @@ function textOf(cell: CellObject | undefined): string {
   return tidyCell(cell.t === 'n' && !shownLoosely && cell.w ? cell.w : String(cell.v));
 }
 
-function rowsOf(sheet: WorkSheet): SheetRow[] {
+function rowsOf(sheet: Grid): SheetRow[] {
   const rows: SheetRow[] = [];
   (sheet['!data'] as CellObject[][] | undefined)?.forEach((row, index) => {
     if (rows.length > MAX_SHEET_ROWS) return;
