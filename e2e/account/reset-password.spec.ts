@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+
+import { button, codeField, expect, field, heading, shown, submitSignIn, test } from './fixtures';
+
+const NEW_PASSWORD = 'battery staple';
+
+test.beforeEach(async ({ page, organizer }) => {
+  await page.goto('/');
+  await field(page, 'E-mail').fill(organizer.email);
+  await button(page, 'Forgot password').click();
+  await expect(heading(page, 'Forgot password')).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue(organizer.email);
+});
+
+async function enterCode(page: Page, code: string) {
+  await codeField(page).pressSequentially(code);
+  await expect(field(page, 'New password')).toBeFocused();
+  await page.keyboard.type(NEW_PASSWORD);
+  await page.keyboard.press('Enter');
+}
+
+test('check 10: the mailed code sets a password that signs in', async ({
+  page,
+  organizer,
+  mailedCode,
+}) => {
+  await button(page, 'Send code').click();
+  await expect(page.getByText(/^Wait \d+ s to resend$/)).toBeVisible();
+  await page.reload();
+  await enterCode(page, await mailedCode());
+
+  await expect(heading(page, 'Welcome')).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue(organizer.email);
+  await submitSignIn(page, organizer);
+  await expect(shown(page, 'Wrong e-mail or password')).toBeVisible();
+  await submitSignIn(page, { ...organizer, password: NEW_PASSWORD });
+  await expect(heading(page, 'Rooms')).toBeVisible();
+});
+
+test('check 10: a code entered 11 minutes late is rejected', async ({
+  page,
+  organizer,
+  mailedCode,
+  serverClock,
+}) => {
+  await button(page, 'Send code').click();
+  const code = await mailedCode();
+  await serverClock.advance(11 * 60);
+  await enterCode(page, code);
+  await expect(shown(page, 'Code expired')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await submitSignIn(page, { ...organizer, password: NEW_PASSWORD });
+  await expect(shown(page, 'Wrong e-mail or password')).toBeVisible();
+});
+
+test('a mistyped address can be corrected', async ({ page, organizer, mailedCode }) => {
+  await field(page, 'E-mail').fill(`x${organizer.email}`);
+  await button(page, 'Send code').click();
+  await enterCode(page, '012345');
+  await expect(shown(page, 'Code incorrect')).toBeVisible();
+  await expect(codeField(page)).toBeFocused();
+  await button(page, 'Use another address').click();
+  await field(page, 'E-mail').fill(organizer.email);
+  await button(page, 'Send code').click();
+  await enterCode(page, await mailedCode());
+  await expect(shown(page, 'Password changed')).toBeVisible();
+});
+
+test('it needs a connection', async ({ page, context }) => {
+  await context.setOffline(true);
+  await button(page, 'Send code').click();
+  await expect(shown(page, 'Connect to the internet to continue')).toBeVisible();
+});
