@@ -40,6 +40,8 @@ export async function changePassword(
 /** Erases the account, its rooms, and the codes and limits kept for its address. */
 export async function deleteAccount({ id, email }: User, password: string): Promise<void> {
   await withPassword({ email, password }, wrongPassword(), async (tx) => {
+    // A sync locks the ledger before the rooms. The other order could deadlock with it.
+    await tx.$executeRaw`SELECT FROM "Ledger" WHERE "ownerId" = ${id} FOR UPDATE`;
     await tx.user.deleteMany({ where: { id } });
     await forgetCodes(tx, email);
     await forgetAttempts(tx, email);

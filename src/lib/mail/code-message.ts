@@ -5,7 +5,7 @@ import type { Message } from './send-mail';
 
 export type CodePurpose = 'confirm' | 'reset';
 
-const PRODUCT = 'QR Code Attendance';
+const PRODUCT = 'QR Attendance';
 
 const wording: Record<CodePurpose, { title: string; action: string; unasked: string }> = {
   confirm: {

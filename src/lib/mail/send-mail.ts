@@ -17,7 +17,7 @@ export interface Message {
 // The app gives up after 15 s, and should hear of a failure before that.
 const SEND_TIMEOUT_MS = 10_000;
 
-const DEFAULT_SENDER = 'QR Code Attendance <no-reply@localhost>';
+const DEFAULT_SENDER = 'QR Attendance <no-reply@localhost>';
 const LOCAL_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 /** A password never crosses a network in the clear, even if the server offers no STARTTLS. */

@@ -1,11 +1,13 @@
-import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { describe, expect, it } from 'vitest';
 
 import { POST as sync } from '@/app/sync/route';
 import { database } from '@/lib/database';
+import { ApiCaller } from '@/lib/testing/api-caller';
 import { withFreshDatabase } from '@/lib/testing/fresh-database';
 import { otherThan } from '@/lib/testing/mailbox';
+import { at, editOp, markOp, participantOp, roomOp } from '@/lib/testing/sample-ops';
 
 import { ana, call, inParallel, registered, tally } from './account-calls';
 import { codeFrom, withMailbox } from './with-mailbox';
@@ -16,17 +18,11 @@ withMailbox();
 const change = { currentPassword: ana.password, newPassword: 'battery staple' };
 
 async function addRoom(token: string) {
-  const now = new Date().toISOString();
-  const payload = { name: 'Choir', createdAt: now, updatedAt: now };
-  const op = { id: randomUUID(), entity: 'room', entityId: randomUUID(), op: 'upsert', payload };
-  const response = await sync(
-    new Request('http://localhost/sync', {
-      method: 'POST',
-      headers: { authorization: `Bearer ${token}` },
-      body: JSON.stringify({ ops: [op], cursor: null }),
-    }),
-  );
-  expect((await response.json()).results).toMatchObject([{ status: 200 }]);
+  const device = new ApiCaller(sync, token);
+  const room = roomOp();
+  const person = participantOp(room);
+  expect(await device.push(room, person, markOp(person))).toEqual([200, 200, 200]);
+  return { device, room };
 }
 
 function everyRow() {
@@ -84,4 +80,24 @@ it('erases everything about the address on deletion, and nothing else', async ()
   expect(await everyRow()).toEqual(before);
   expect((await call('me', { token })).status).toBe(401);
   expect((await call('register', ana)).status).toBe(200);
+});
+
+it('deletes an account whose devices are syncing, and leaves nothing behind', async () => {
+  const before = await everyRow();
+  const token = await registered();
+  const { device, room } = await addRoom(token);
+
+  let minute = 0;
+  async function syncUntilRefused(): Promise<number> {
+    // The embedded database answers without ever yielding to the event loop.
+    await nextTurn();
+    const person = participantOp(room);
+    const ops = [editOp(room, { updatedAt: at(++minute) }), person, markOp(person)];
+    const { status } = await device.call('POST', '/sync', { ops, cursor: null });
+    return status === 200 ? syncUntilRefused() : status;
+  }
+  const syncing = Promise.all([syncUntilRefused(), syncUntilRefused()]);
+  expect((await call('deleteMe', { token, password: ana.password })).status).toBe(200);
+  expect(await syncing).toEqual([401, 401]);
+  expect(await everyRow()).toEqual(before);
 });

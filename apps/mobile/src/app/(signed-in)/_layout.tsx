@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useRoomsOnSwitch } from '@/components/account/use-rooms-on-switch';
 import { UserRefresh } from '@/components/account/user-refresh';
 import { screenOptions, sheetOptions } from '@/components/shell/screen-options';
 import { Sidebar } from '@/components/shell/sidebar';
@@ -15,6 +16,7 @@ export const unstable_settings = { anchor: 'index' };
 export default function SignedInLayout(): ReactElement | null {
   const { credentials, workspace } = useStore(accountState);
   const wide = useWide();
+  useRoomsOnSwitch(workspace?.userId);
   if (!credentials || !workspace) return null;
   return (
     <SignedInContext

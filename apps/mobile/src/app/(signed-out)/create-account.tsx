@@ -7,7 +7,7 @@ export default function CreateAccountScreen(): ReactElement {
   return (
     <EntryPage
       title="Create account"
-      subtitle="Only you need one. Participants just hold a card."
+      subtitle="Participants need none, only a card."
       backTo="/sign-in"
     >
       <CreateAccountPanel />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
+import { BrandMark } from '@/components/account/brand-mark';
 import { EntryPage } from '@/components/account/entry-page';
 import { SignInPanel } from '@/components/account/sign-in-panel';
 import { useTypedAddress } from '@/components/account/typed-address';
@@ -22,6 +23,7 @@ export default function SignInScreen(): ReactElement | null {
           ? `The attendance of ${openAddress} is safe on this device, and syncs once that account signs in.`
           : 'Print QR cards and take attendance by scanning them, with or without a connection.'
       }
+      aside={!openAddress && <BrandMark />}
       closeTo={openAddress ? '/' : undefined}
     >
       <SignInPanel key={email} email={email} />
