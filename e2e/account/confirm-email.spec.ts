@@ -1,20 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { otherThan } from '../../src/lib/testing/mailbox';
-import {
-  button,
-  codeField,
-  expect,
-  loseNextReply,
-  openMyAccount,
-  shown,
-  signIn,
-  test,
-} from './fixtures';
+import { button, expect, shown } from '../support/app';
+import { codeField, confirmed, loseNextReply, openMyAccount, test } from './fixtures';
 
-test.beforeEach(async ({ page, organizer }) => {
+test.beforeEach(async ({ page, organizer, mailbox }) => {
+  mailbox.behaviour = 'accept';
   await page.clock.install();
-  await signIn(page, organizer);
+  await organizer.signIn(page);
   await openMyAccount(page);
 });
 
@@ -28,13 +21,11 @@ async function resend(page: Page) {
 test('a pasted code confirms the address, offline afterwards and on another device', async ({
   page,
   context,
-  browser,
-  baseURL,
+  otherDevice,
   organizer,
   mailedCode,
 }) => {
-  const computer = await browser.newPage({ baseURL });
-  await signIn(computer, organizer);
+  const computer = await otherDevice();
   await openMyAccount(computer);
   await expect(shown(computer, 'Not confirmed')).toBeVisible();
 
@@ -51,14 +42,13 @@ test('a pasted code confirms the address, offline afterwards and on another devi
   const code = await mailedCode();
   await page.keyboard.insertText(` ${code.slice(0, 3)} ${code.slice(3)} `);
   await page.keyboard.press('Enter');
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(confirmed(page)).toBeVisible();
   expect(tries).toEqual([{ code }]);
 
   await context.setOffline(true);
   await page.reload();
-  await expect(shown(page, 'Confirmed')).toBeVisible();
-  await expect(shown(computer, 'Confirmed')).toBeVisible({ timeout: 20_000 });
-  await computer.close();
+  await expect(confirmed(page)).toBeVisible();
+  await expect(confirmed(computer)).toBeVisible({ timeout: 20_000 });
 });
 
 test('a reload keeps the field and the countdown, and sends nothing', async ({
@@ -73,7 +63,7 @@ test('a reload keeps the field and the countdown, and sends nothing', async ({
   await page.reload();
   await expect(page.getByText(/^Wait (30|[12]\d) s to resend$/)).toBeVisible();
   await codeField(page).pressSequentially(await mailedCode());
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(confirmed(page)).toBeVisible();
   expect(requests.filter((url) => url.endsWith('verify-request'))).toEqual([]);
 });
 
@@ -101,7 +91,7 @@ test('five wrong tries need a new code, which voids the old one', async ({
   await codeField(page).fill(old);
   await expect(page.getByRole('alert')).toContainText('4 tries left');
   await codeField(page).fill(await mailedCode(2));
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(confirmed(page)).toBeVisible();
 });
 
 test('a late code has expired', async ({ page, mailedCode, serverClock }) => {
@@ -113,7 +103,7 @@ test('a late code has expired', async ({ page, mailedCode, serverClock }) => {
   await resend(page);
   await expect(shown(page, 'New code requested')).toBeVisible();
   await codeField(page).fill(await mailedCode(2));
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(confirmed(page)).toBeVisible();
 });
 
 test("the day's last code still works once the cap is reached", async ({
@@ -130,7 +120,7 @@ test("the day's last code still works once the cap is reached", async ({
   }
   await expect(shown(page, 'Too many codes for one day. Try again in 24 hours.')).toBeVisible();
   await codeField(page).fill(await mailedCode(10));
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(confirmed(page)).toBeVisible();
 });
 
 test('no connection keeps the typed code and costs no try', async ({
@@ -155,7 +145,7 @@ test('mail that could not be sent costs no wait', async ({ page, mailbox, mailed
   mailbox.behaviour = 'accept';
   await askForCode(page);
   await codeField(page).fill(await mailedCode());
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(confirmed(page)).toBeVisible();
 });
 
 test("after lost replies it takes the server's countdown and ends confirmed", async ({
@@ -176,5 +166,5 @@ test("after lost replies it takes the server's countdown and ends confirmed", as
   await codeField(page).fill(await mailedCode());
   await expect(shown(page, 'No connection')).toBeVisible();
   await button(page, 'Confirm').click();
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(confirmed(page)).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -7,19 +6,11 @@ import { pathToFileURL } from 'node:url';
 import { expect, type Page } from '@playwright/test';
 
 import { openMailbox, type Mailbox } from '../../src/lib/testing/mailbox';
-import { test as base } from '../support/server';
+import { button, test as base } from '../support/app';
+import { PASSWORD } from '../support/organizer';
 import { startServer } from '../support/server-process';
 
-export type Organizer = { name: string; email: string; password: string };
-
-export function newOrganizer(): Organizer {
-  const email = `ana.${randomUUID().slice(0, 8)}@example.com`;
-  return { name: 'Ana Lima', email, password: 'correct horse' };
-}
-
 interface TestFixtures {
-  /** A registered account that is not signed in. */
-  organizer: Organizer;
   /** The code in the organizer's `nth` message, once it has arrived. */
   mailedCode: (nth?: number) => Promise<string>;
 }
@@ -69,12 +60,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     },
     { scope: 'worker', timeout: 120_000 },
   ],
-  organizer: async ({ request, mailbox }, provide) => {
-    mailbox.behaviour = 'accept';
-    const organizer = newOrganizer();
-    await expect(await request.post('/auth/register', { data: organizer })).toBeOK();
-    await provide(organizer);
-  },
   mailedCode: ({ mailbox, organizer }, provide) =>
     provide(async (nth = 1) => {
       await expect.poll(() => mailbox.to(organizer.email)).toHaveLength(nth);
@@ -82,30 +67,20 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     }),
 });
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
-export const shown = (page: Page, text: string) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+export const confirmed = (page: Page) => page.getByText('Confirmed', { exact: true });
 export const codeField = (page: Page) => field(page, '6-digit code');
 
-export async function submitSignIn(page: Page, { email, password }: Organizer): Promise<void> {
+export async function submitSignIn(page: Page, email: string, password = PASSWORD): Promise<void> {
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill(password);
   await field(page, 'Password').press('Enter');
 }
 
-export async function signIn(page: Page, organizer: Organizer): Promise<void> {
-  await page.goto('/');
-  await submitSignIn(page, organizer);
-  await expect(heading(page, 'Rooms')).toBeVisible();
-}
-
 export async function openMyAccount(page: Page): Promise<void> {
-  await button(page, 'My account')
-    .or(page.getByRole('link', { name: 'My account' }))
-    .click();
+  await button(page, 'My account').click();
   await expect(heading(page, 'My account')).toBeVisible();
 }
 
@@ -120,5 +95,3 @@ export async function addRoom(page: Page, name: string): Promise<void> {
 export async function loseNextReply(page: Page, path: string): Promise<void> {
   await page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 }
-
-export { expect };

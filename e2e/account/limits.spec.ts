@@ -3,7 +3,8 @@ import { expect, test, type APIRequestContext } from '@playwright/test';
 import { openMailbox, otherThan, type Mailbox } from '../../src/lib/testing/mailbox';
 import { createScratch } from '../../src/lib/testing/scratch';
 import { startServer, type RunningServer } from '../support/server-process';
-import { newOrganizer } from './fixtures';
+
+const organizer = { name: 'Ana Lima', email: 'ana@example.com', password: 'correct horse' };
 
 let mailbox: Mailbox;
 let cleanUps: (() => Promise<void>)[];
@@ -23,7 +24,6 @@ async function started(env = {}) {
 
 /** Registers, and gives a way to send `count` requests at once, spread over the servers. */
 async function accountOn(request: APIRequestContext, servers: RunningServer[]) {
-  const organizer = newOrganizer();
   const registered = await request.post(`${servers[0].url}/auth/register`, { data: organizer });
   const headers = { authorization: `Bearer ${(await registered.json()).token}` };
 
@@ -80,7 +80,7 @@ test("none of Better Auth's own routes is served", async ({ request }) => {
   const { url } = await started();
   for (const path of ['/sign-up/email', '/sign-in/email', '/email-otp/send-verification-otp']) {
     for (const base of ['/api/auth', '/auth']) {
-      const response = await request.post(url + base + path, { data: newOrganizer() });
+      const response = await request.post(url + base + path, { data: organizer });
       expect([path, response.status()]).toEqual([path, 404]);
     }
   }

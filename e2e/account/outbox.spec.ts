@@ -1,14 +1,12 @@
-import { expect, test } from '../support/server';
-import { button, codeField, newOrganizer, openMyAccount, shown, signIn } from './fixtures';
+import { button, expect, shown, test } from '../support/app';
+import { codeField, confirmed, openMyAccount } from './fixtures';
 
 test("without SMTP the app says so, and the console's code confirms", async ({
   page,
-  request,
+  organizer,
   server,
 }) => {
-  const organizer = newOrganizer();
-  await request.post('/auth/register', { data: organizer });
-  await signIn(page, organizer);
+  await organizer.signIn(page);
   await openMyAccount(page);
   await button(page, 'Confirm e-mail').click();
   await expect(shown(page, 'This server does not send e-mail')).toBeVisible();
@@ -16,5 +14,5 @@ test("without SMTP the app says so, and the console's code confirms", async ({
 
   const printed = new RegExp(`${organizer.email}.*\\.eml: (\\d{6})`).exec(server.output());
   await codeField(page).fill(printed?.[1] ?? '');
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(confirmed(page)).toBeVisible();
 });

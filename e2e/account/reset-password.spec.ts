@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { button, codeField, expect, field, heading, shown, submitSignIn, test } from './fixtures';
+import { button, expect, shown } from '../support/app';
+import { codeField, field, heading, submitSignIn, test } from './fixtures';
 
 const NEW_PASSWORD = 'battery staple';
 
@@ -31,9 +32,9 @@ test('check 10: the mailed code sets a password that signs in', async ({
 
   await expect(heading(page, 'Welcome')).toBeVisible();
   await expect(field(page, 'E-mail')).toHaveValue(organizer.email);
-  await submitSignIn(page, organizer);
+  await submitSignIn(page, organizer.email);
   await expect(shown(page, 'Wrong e-mail or password')).toBeVisible();
-  await submitSignIn(page, { ...organizer, password: NEW_PASSWORD });
+  await submitSignIn(page, organizer.email, NEW_PASSWORD);
   await expect(heading(page, 'Rooms')).toBeVisible();
 });
 
@@ -50,7 +51,7 @@ test('check 10: a code entered 11 minutes late is rejected', async ({
   await expect(shown(page, 'Code expired')).toBeVisible();
 
   await button(page, 'Back').click();
-  await submitSignIn(page, { ...organizer, password: NEW_PASSWORD });
+  await submitSignIn(page, organizer.email, NEW_PASSWORD);
   await expect(shown(page, 'Wrong e-mail or password')).toBeVisible();
 });
 

@@ -1,18 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import {
-  addRoom,
-  button,
-  expect,
-  field,
-  heading,
-  newOrganizer,
-  openMyAccount,
-  shown,
-  signIn,
-  submitSignIn,
-  test,
-} from './fixtures';
+import { button, expect, shown } from '../support/app';
+import { PASSWORD } from '../support/organizer';
+import { addRoom, field, heading, openMyAccount, submitSignIn, test } from './fixtures';
 
 const choir = (page: Page) => page.getByRole('button', { name: /Choir/ });
 const WAITING = '1 change waiting to sync';
@@ -34,16 +24,16 @@ test('Create account explains each mistake, then goes to Rooms', async ({ page, 
   await page.goto('/');
   await button(page, 'Create account').click();
   await field(page, 'Name').fill(' ');
-  await submitSignIn(page, { ...organizer, email: 'ana@', password: 'short' });
+  await submitSignIn(page, 'ana@', 'short');
   await expect(page.getByRole('alert')).toHaveText([
     'Enter a name',
     'Enter a valid e-mail address',
     'Use at least 8 characters',
   ]);
-  await field(page, 'Name').fill(organizer.name);
-  await submitSignIn(page, organizer);
+  await field(page, 'Name').fill('Ana Lima');
+  await submitSignIn(page, organizer.email);
   await expect(page.getByRole('alert')).toContainText('already has an account');
-  await submitSignIn(page, newOrganizer());
+  await submitSignIn(page, `new.${organizer.email}`);
   await expect(shown(page, 'Create your first room')).toBeVisible();
 });
 
@@ -51,7 +41,7 @@ test('Sign in says when there is no connection', async ({ page, context, organiz
   await page.goto('/');
   await expect(heading(page, 'Welcome')).toBeVisible();
   await context.setOffline(true);
-  await submitSignIn(page, organizer);
+  await submitSignIn(page, organizer.email);
   await expect(shown(page, 'No connection')).toBeVisible();
   await expect(shown(page, 'Connect to the internet to continue')).toBeVisible();
   await context.setOffline(false);
@@ -60,7 +50,7 @@ test('Sign in says when there is no connection', async ({ page, context, organiz
 });
 
 test('signing out ends the token and wipes the device', async ({ page, request, organizer }) => {
-  await signIn(page, organizer);
+  await organizer.signIn(page);
   await addRoom(page, 'Choir');
   await expect(shown(page, WAITING)).toHaveCount(0);
   await openMyAccount(page);
@@ -77,7 +67,7 @@ test('signing out with changes waiting warns, and keeps them', async ({
   context,
   organizer,
 }) => {
-  await signIn(page, organizer);
+  await organizer.signIn(page);
   await context.setOffline(true);
   await addRoom(page, 'Choir');
   await openMyAccount(page);
@@ -89,27 +79,25 @@ test('signing out with changes waiting warns, and keeps them', async ({
   await expect(heading(page, 'Welcome')).toBeVisible();
 
   await context.setOffline(false);
-  await submitSignIn(page, organizer);
+  await submitSignIn(page, organizer.email);
   await expect(choir(page)).toBeVisible();
   await expect(shown(page, WAITING)).toHaveCount(0);
 });
 
 test('a changed password keeps this device in, and asks the others to sign in again', async ({
   page,
-  browser,
-  baseURL,
+  otherDevice,
   organizer,
 }) => {
-  const other = await browser.newPage({ baseURL });
-  await signIn(other, organizer);
-  await signIn(page, organizer);
+  const other = await otherDevice();
+  await organizer.signIn(page);
   await openMyAccount(page);
   await button(page, 'Change password').click();
   await field(page, 'Current password').fill('guess');
   await field(page, 'New password').fill('battery staple');
   await page.keyboard.press('Enter');
   await expect(shown(page, 'Wrong password')).toBeVisible();
-  await field(page, 'Current password').fill(organizer.password);
+  await field(page, 'Current password').fill(PASSWORD);
   await button(page, 'Change password').click();
   await expect(heading(page, 'My account')).toBeVisible();
 
@@ -119,10 +107,9 @@ test('a changed password keeps this device in, and asks the others to sign in ag
   await expect(choir(other)).toBeVisible();
   await shown(other, 'Sign in again to sync').click();
   await expect(field(other, 'E-mail')).toHaveValue(organizer.email);
-  await submitSignIn(other, { ...organizer, password: 'battery staple' });
+  await submitSignIn(other, organizer.email, 'battery staple');
   await expect(heading(other, 'Rooms')).toBeVisible();
   await expect(shown(other, WAITING)).toHaveCount(0);
-  await other.close();
 
   await page.goto('/');
   await expect(choir(page)).toBeVisible();
@@ -134,21 +121,21 @@ test('after 90 idle days another account may sign in, and sees nothing of the fi
   organizer,
   serverClock,
 }) => {
-  await signIn(page, organizer);
+  await organizer.signIn(page);
   await serverClock.advance(91 * 24 * 3600);
-  const colleague = { ...newOrganizer(), name: 'Bo Chen' };
+  const colleague = { name: 'Bo Chen', email: `bo.${organizer.email}`, password: PASSWORD };
   await request.post('/auth/register', { data: colleague });
   await addRoom(page, 'Choir');
   await choir(page).click();
   await expect(heading(page, 'Choir')).toBeVisible();
   await shown(page, 'Sign in again to sync').click();
-  await submitSignIn(page, colleague);
+  await submitSignIn(page, colleague.email);
   await expect(shown(page, 'Bo Chen')).toBeVisible();
   await expect(shown(page, 'Create your first room')).toBeVisible();
 
   await openMyAccount(page);
   await button(page, 'Sign out').click();
-  await submitSignIn(page, organizer);
+  await submitSignIn(page, organizer.email);
   await expect(choir(page)).toBeVisible();
 });
 
@@ -156,7 +143,7 @@ test("deletion takes the password, and erases the account and the device's copy"
   page,
   organizer,
 }) => {
-  await signIn(page, organizer);
+  await organizer.signIn(page);
   await page.route('/sync', (route) => route.abort());
   await addRoom(page, 'Choir');
   await openMyAccount(page);
@@ -165,10 +152,10 @@ test("deletion takes the password, and erases the account and the device's copy"
   await field(page, 'Password').fill('guess');
   await button(page, 'Delete my account').click();
   await expect(shown(page, 'Wrong password')).toBeVisible();
-  await field(page, 'Password').fill(organizer.password);
+  await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Delete my account').click();
   await expect(shown(page, 'Your data has been deleted')).toBeVisible();
   expect(await storedOnDevice(page)).toBe(0);
-  await submitSignIn(page, organizer);
+  await submitSignIn(page, organizer.email);
   await expect(shown(page, 'Wrong e-mail or password')).toBeVisible();
 });

@@ -13,20 +13,6 @@ import {
   restoreAccount,
 } from '@/lib/account/account-state';
 
-jest.mock('expo-secure-store', () => {
-  const values = new Map();
-  return {
-    getItemAsync: async (key: string) => values.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void values.set(key, value),
-    deleteItemAsync: async (key: string) => void values.delete(key),
-  };
-});
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
-}));
-jest.mock('@/lib/api/server-address', () => ({ serverAddress: () => 'http://localhost' }));
-
 const REQUEST = '/auth/verify-request';
 const CONFIRM = '/auth/verify-confirm';
 
