@@ -39,7 +39,7 @@ export function CameraTrouble({
   return (
     <MessagePanel icon={CameraOff} ink="amber" {...EXPLANATIONS[problem]}>
       <View style={styles.buttons}>
-        {problem === 'denied' && (
+        {['denied', 'missing', 'busy'].includes(problem) && (
           <Button small label="Open settings" onPress={() => openCameraSettings(onRetry)} />
         )}
         {problem !== 'insecure' && <Button small look="soft" label="Try again" onPress={onRetry} />}

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { qrTokenFrom, type Change } from '@qr-attendance/rules';
 import { describe, expect, test } from 'vitest';
 
+import { nthDay } from '../../../../../../src/lib/testing/sample-ops';
 import { withStandIn } from '../../sync/__tests__/two-phones';
 import { MemoryDisk } from '../../testing/memory-disk';
 import { TestPhone } from '../../testing/test-phone';
@@ -118,6 +119,30 @@ describe('writing', () => {
     expect(a.store.queue.size).toBe(0);
     expect(largest()).toBeLessThan(1_000_000);
   });
+});
+
+test('400 people × 250 sessions fit a phone’s storage, and a day is read only when wanted', async () => {
+  const { a, roomId } = await setUp([]);
+  const store = (changes: Change[]) => a.store.storePage(changes, a.store.record.cursor, {});
+  await store(people(roomId, 400));
+  const scan = { roomId, status: 'present', method: 'scan', markedAt: AT, updatedAt: AT } as const;
+  for (let index = 0; index < 250; index++) {
+    const ids = [...a.store.view.in(roomId).people.keys()];
+    await store(
+      ids.map((participantId) => ({
+        entity: 'mark',
+        row: { ...scan, date: nthDay(index), participantId },
+      })),
+    );
+  }
+  const sizes = [...a.disk.values.values()].map((value) => Buffer.byteLength(value));
+  expect(Math.max(...sizes)).toBeLessThan(1_000_000);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(15_000_000);
+
+  await a.restart();
+  expect(a.store.view.in(roomId).days.size).toBe(0);
+  for (const index of [0, 249])
+    expect((await a.day({ roomId, date: nthDay(index) })).presentCount).toBe(400);
 });
 
 describe('damage', () => {
