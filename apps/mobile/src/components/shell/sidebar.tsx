@@ -15,12 +15,13 @@ import { useLocal } from '@/lib/store/hooks';
 type EntryProps = { label: string; icon: LucideIcon; href: Href; current: boolean };
 
 function Entry({ label, icon: Icon, href, current }: EntryProps): ReactElement {
+  const here = usePathname() === href;
   const ink = current ? 'blue' : 'grey';
   return (
     <Tap
       role="link"
       aria-current={current ? 'page' : undefined}
-      onPress={() => (href === '/' ? router.dismissTo(href) : path !== href && router.push(href))}
+      onPress={() => (href === '/' ? router.dismissTo(href) : here || router.push(href))}
       style={[styles.entry, current && styles.current]}
     >
       <Icon aria-hidden color={tint[ink].ink} size={18} />
