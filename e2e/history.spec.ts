@@ -1,4 +1,5 @@
 import { button, expect, openRoom, shown, test } from './support/app';
+import { addDailySessions } from './support/history';
 import { numberedNames } from './support/organizer';
 
 test('400 people × 250 sessions are pulled with progress and open offline', async ({
@@ -8,7 +9,7 @@ test('400 people × 250 sessions are pulled with progress and open offline', asy
 }) => {
   test.slow();
   const room = await organizer.addRoom('Choir', numberedNames(400));
-  await organizer.addHistory(room, 250);
+  await addDailySessions(organizer, room, 250);
   await Promise.all([
     organizer.signIn(page),
     shown(page, /Loading your rooms: \d+%/).waitFor({ timeout: 60_000 }),

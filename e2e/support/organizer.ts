@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { cardText, limits, type Card, type Op } from '@qr-attendance/rules';
 
 import { ApiCaller } from '../../src/lib/testing/api-caller';
-import { markOp, nthDay, participantOp, roomOp, sessionOp } from '../../src/lib/testing/sample-ops';
+import { participantOp, roomOp } from '../../src/lib/testing/sample-ops';
 
 export const PASSWORD = 'correct horse';
 
@@ -80,23 +80,6 @@ export class Organizer {
     const op = roomOp({ name, ...LONG_AGO });
     await this.push([op]);
     return { id: op.entityId, op, people: await this.addPeople(op, people) };
-  }
-
-  /** A finished session on each day from 1 January 2026, with about one in seven absent. */
-  async addHistory(room: SeededRoom, sessions: number) {
-    for (let index = 0; index < sessions; index++) {
-      const date = nthDay(index);
-      const marks = room.people.map(({ op }) => {
-        const at = new Date(Date.parse(date) + Math.random() * 36e5).toISOString();
-        return markOp(op, {
-          date,
-          markedAt: at,
-          updatedAt: at,
-          ...(Math.random() < 0.15 && { status: 'absent', method: 'manual' }),
-        });
-      });
-      await this.push([...marks, sessionOp(room.op, { date, status: 'finished' })]);
-    }
   }
 
   /** The room as the server has it. */
