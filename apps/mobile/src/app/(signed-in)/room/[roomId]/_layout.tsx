@@ -6,6 +6,9 @@ import { MissingPage } from '@/components/shell/missing-page';
 import { screenOptions, sheetOptions } from '@/components/shell/screen-options';
 import { useInRoom } from '@/lib/store/hooks';
 
+// A sheet opened by a link or a reload closes to its room.
+export const unstable_settings = { anchor: '(tabs)' };
+
 export default function RoomLayout(): ReactElement {
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const room = useInRoom(roomId, (contents) => contents.room);
