@@ -1,4 +1,4 @@
-// npm run build [-- client api command web]
+// npm run build [-- client api command database web]
 import { runMain } from './lib/tools';
 import { buildTargets, TARGETS } from './targets';
 

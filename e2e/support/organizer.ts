@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
-import { cardText, limits, type Card, type Op } from '@qr-attendance/rules';
+import { cardText, limits, type Card } from '@qr-attendance/rules';
 
 import { ApiCaller } from '../../src/lib/testing/api-caller';
-import { participantOp, roomOp } from '../../src/lib/testing/sample-ops';
+import { participantOp, roomOp, type Op } from '../../src/lib/testing/sample-ops';
 
 export const PASSWORD = 'correct horse';
 

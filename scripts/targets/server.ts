@@ -1,6 +1,7 @@
-import { cp } from 'node:fs/promises';
+import { cp, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import manifest from '../../package.json';
 import { DIST, ROOT, runTool } from '../lib/tools';
 import type { Target } from './stale';
 
@@ -50,11 +51,23 @@ export const command: Target = {
       target: 'node20',
       format: 'esm',
       banner: { js: BANNER },
-      external: [PGLITE],
+      external: [PGLITE, ...Object.keys(manifest.dependencies)],
     });
     await cp(join(ROOT, 'node_modules', PGLITE), join(DIST, 'node_modules', PGLITE), {
       recursive: true,
       filter: (file) => !/\.(map|c?ts|tar\.gz)$/.test(file),
     });
+  },
+};
+
+export const emptyDatabase: Target = {
+  name: 'empty database',
+  inputs: [],
+  output: join(DIST, 'empty-database.tgz'),
+  async build(output) {
+    const { PGlite } = await import('@electric-sql/pglite');
+    const pglite = await PGlite.create();
+    await writeFile(output, await (await pglite.dumpDataDir('gzip', true)).bytes());
+    await pglite.close();
   },
 };

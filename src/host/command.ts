@@ -10,7 +10,7 @@ import { closeDatabase, openDatabase } from '@/lib/database/open';
 import { readSettings } from '@/lib/settings';
 
 import manifest from '../../package.json';
-import { MIGRATIONS } from './installed-files';
+import { DATABASE_FILES } from './installed-files';
 import { serve } from './serve';
 
 const NOTES = `
@@ -27,7 +27,7 @@ plan, backup and restore. Devices keep scanning meanwhile and sync afterwards.
 On PostgreSQL, only restore needs the servers stopped.`;
 
 async function withDatabase<Result>(work: () => Promise<Result>): Promise<Result> {
-  await openDatabase(readSettings(), MIGRATIONS);
+  await openDatabase(readSettings(), DATABASE_FILES);
   return work().finally(closeDatabase);
 }
 

@@ -1,10 +1,10 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 
+import { sendResponse, toRequest } from '@/lib/http/node-messages';
 import type { Settings } from '@/lib/settings';
 
 import { loadApiRoutes } from './api-routes';
 import { clientAddressReader } from './client-address';
-import { compressIfLarge } from './compress-replies';
 import { API_BUILD, WEB_BUILD } from './installed-files';
 import { replyError } from './reply-error';
 import { setSecurityHeaders } from './security-headers';
@@ -24,14 +24,14 @@ export async function createDispatcher(settings: Settings): Promise<RequestListe
     const { url = '/', method = 'GET' } = request;
     const [pathname] = url.split('?');
     const route = routes.get(pathname);
+    const handle = route?.get(method);
     const notFound = (): void => replyError(response, 404, 'not_found', 'No such address');
 
-    if (route?.methods.includes(method)) {
+    if (handle) {
       request.headers['x-client-address'] = clientAddress(request);
-      compressIfLarge(request, response);
-      await route.handle(request, response);
+      await sendResponse(await handle(toRequest(request)), response);
     } else if (route) {
-      const allowed = route.methods.join(', ');
+      const allowed = [...route.keys()].join(', ');
       response.setHeader('Allow', allowed);
       replyError(response, 405, 'wrong_method', `${pathname} takes ${allowed}`);
     } else if (['GET', 'HEAD'].includes(method) && !apiFolders.has(topFolder(pathname))) {

@@ -5,4 +5,7 @@ const DIST = import.meta.dirname;
 
 export const API_BUILD = path.join(DIST, 'api');
 export const WEB_BUILD = path.join(DIST, 'web');
-export const MIGRATIONS = path.join(DIST, '../prisma/migrations');
+export const DATABASE_FILES = {
+  migrations: path.join(DIST, '../prisma/migrations'),
+  template: path.join(DIST, 'empty-database.tgz'),
+};

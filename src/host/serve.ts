@@ -6,7 +6,7 @@ import { closeDatabase, openDatabase } from '@/lib/database/open';
 import type { Settings } from '@/lib/settings';
 
 import { createDispatcher } from './dispatch';
-import { MIGRATIONS } from './installed-files';
+import { DATABASE_FILES } from './installed-files';
 
 const DRAIN_MS = 20_000;
 // Longer than a proxy's usual minute, so that it never reuses a connection as this side closes it.
@@ -40,7 +40,7 @@ async function drain(server: Server): Promise<void> {
 
 async function prepare(settings: Settings): Promise<RequestListener> {
   const dispatch = await createDispatcher(settings);
-  await openDatabase(settings, MIGRATIONS);
+  await openDatabase(settings, DATABASE_FILES);
   return dispatch;
 }
 

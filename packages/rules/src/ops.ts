@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import { describeInvalid, idField, stampField } from './fields';
-import { markIdOf, sessionIdOf } from './ids';
 import { participantTombstone, roomTombstone } from './merge';
 import {
   correctionPayload,
@@ -16,15 +15,14 @@ import {
 export type Op = {
   id: string;
   entity: Change['entity'];
-  entityId: string;
+  entityId?: string;
   op: 'upsert' | 'delete';
   payload: object;
 };
 
 export function toOp(id: string, { entity, row }: Change): Op {
-  if (entity === 'session')
-    return { id, entity, entityId: sessionIdOf(row), op: 'upsert', payload: row };
-  if (entity === 'mark') return { id, entity, entityId: markIdOf(row), op: 'upsert', payload: row };
+  // The server derives these two ids itself, so hashing them here would be wasted on a phone.
+  if (entity === 'session' || entity === 'mark') return { id, entity, op: 'upsert', payload: row };
   const deleted = entity !== 'correction' && row.deletedAt !== null;
   return { id, entity, entityId: row.id, op: deleted ? 'delete' : 'upsert', payload: row };
 }

@@ -81,4 +81,5 @@ export const syncReply = z.object({
 export type SyncReply = z.output<typeof syncReply>;
 export type RowSet = SyncReply['changes'];
 
-export type SyncRequest = { ops: Op[]; cursor: string | null };
+/** With `echoMarks: false`, the reply may leave out the marks that this very call stored. */
+export type SyncRequest = { ops: Op[]; cursor: string | null; echoMarks?: boolean };

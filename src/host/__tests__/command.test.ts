@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 
@@ -30,7 +29,6 @@ test('SIGTERM lets a running request finish, and what it wrote is there afterwar
   const [reply] = await once(slow.end(JSON.stringify(ACCOUNT)), 'response');
   const { token } = (await json(reply)) as { token: string };
   expect(await stopped).toBe(0);
-  expect(existsSync(`${server.dataDir}/database.lock`)).toBe(false);
 
   await server.restart();
   expect((await call(`${server.url}/me`, token)).user.email).toBe(ACCOUNT.email);
@@ -67,6 +65,15 @@ describe.skipIf(postgresUrl)('whatever the database', () => {
       expectRefusal([], env, 'in use by another process'),
       expectRefusal(['backup', `${env.DATA_DIR}/b`], env, 'in use by another process'),
     ]);
+  });
+
+  test.skipIf(process.platform === 'win32')('a suspended server keeps its folder', async () => {
+    const env = await emptySettings();
+    const { pid, url } = await start(env);
+    process.kill(pid, 'SIGSTOP');
+    await expectRefusal([], env, 'in use by another process');
+    process.kill(pid, 'SIGCONT');
+    expect((await fetch(`${url}/health`)).status).toBe(200);
   });
 
   test.each([

@@ -2,7 +2,7 @@ import { emailField, type Plan, type User } from '@qr-attendance/rules';
 
 import { database, type Transaction } from '@/lib/database';
 
-export type StoredUser = Omit<User, 'createdAt'> & { createdAt: Date };
+type StoredUser = Omit<User, 'createdAt'> & { createdAt: Date };
 
 export function toUser({ id, name, email, emailVerified, plan, createdAt }: StoredUser): User {
   return { id, name, email, emailVerified, plan, createdAt: createdAt.toISOString() };

@@ -1,6 +1,6 @@
 import type { Prisma, PrismaClient } from '@/generated/prisma/client';
 
-import type { Driver } from './driver';
+import type { Driver, RunSql } from './driver';
 
 /** Inside a transaction use this alone: on the embedded database `database()` would wait for it. */
 export type Transaction = Prisma.TransactionClient;
@@ -17,6 +17,16 @@ function current(): OpenDatabase {
 
 export function database(): PrismaClient {
   return current().client;
+}
+
+/**
+ * Goes straight to the driver, for the statements that every sync pays for. Each text is kept
+ * prepared, so values belong in `values`. Like `database()`, it is not for use in a transaction.
+ */
+export const runSql: RunSql = (sql, values) => current().driver.runSql(sql, values);
+
+export function sqlWithin(tx: Transaction): RunSql {
+  return (sql, values) => tx.$queryRawUnsafe(sql, ...values);
 }
 
 export function signingSecret(): string {

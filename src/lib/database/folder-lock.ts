@@ -1,26 +1,15 @@
+import { open } from 'node:fs/promises';
 import path from 'node:path';
 
-import { lock } from 'proper-lockfile';
-
-const STALE_MS = 4000;
-const RETRY_MS = 250;
-
-/** Keeps other processes out of `folder` until the returned function is called. */
+/**
+ * Keeps other processes out of `folder` until the returned function is called. The lock is the
+ * kernel's, so it holds while this process is suspended or busy, and ends the moment that it dies.
+ */
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
-  try {
-    return await lock(folder, {
-      lockfilePath: path.join(folder, 'database.lock'),
-      stale: STALE_MS,
-      update: 1000,
-      // Long enough for the lock of a killed process to go stale.
-      retries: { retries: (STALE_MS + 1500) / RETRY_MS, factor: 1, minTimeout: RETRY_MS },
-      onCompromised: (): never => {
-        console.error(`Stopping: the lock on ${folder} was taken away.`);
-        process.exit(1);
-      },
-    });
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ELOCKED') throw error;
-    throw new Error(`${folder} is in use by another process. Stop it, or set another DATA_DIR.`);
-  }
+  // A native module, which a server on PostgreSQL has no need of.
+  const { tryLock } = await import('fs-native-extensions');
+  const file = await open(path.join(folder, 'lock'), 'a');
+  if (tryLock(file.fd)) return () => file.close();
+  await file.close();
+  throw new Error(`${folder} is in use by another process. Stop it, or set another DATA_DIR.`);
 }

@@ -1,2 +1,3 @@
 // Routes need no more than this; `./open` brings the drivers with it.
-export { database, signingSecret, type Transaction } from './current';
+export { database, runSql, signingSecret, sqlWithin, type Transaction } from './current';
+export type { RunSql } from './driver';

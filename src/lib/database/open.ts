@@ -10,6 +10,9 @@ import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import { newSecret, settleSecret } from './secret';
 
+/** Where an installed server keeps what a new database is made from. */
+export type DatabaseFiles = { migrations: string; template?: string };
+
 const MIGRATIONS = 'prisma/migrations';
 
 async function adopt(
@@ -33,10 +36,15 @@ async function adopt(
 }
 
 /** Opens and migrates the database. What it throws is one line, fit to show to the operator. */
-export async function openDatabase(settings: Settings, migrations = MIGRATIONS): Promise<void> {
+export async function openDatabase(
+  settings: Settings,
+  { migrations, template }: DatabaseFiles = { migrations: MIGRATIONS },
+): Promise<void> {
   const { DATA_DIR, DATABASE_URL } = settings;
   await mkdir(DATA_DIR, { recursive: true, mode: 0o700 });
-  const driver = await (DATABASE_URL ? openPostgres(DATABASE_URL) : openEmbedded(DATA_DIR));
+  const driver = await (DATABASE_URL
+    ? openPostgres(DATABASE_URL)
+    : openEmbedded(DATA_DIR, template));
   await adopt(driver, migrations, (client) => settleSecret(client, settings));
 }
 

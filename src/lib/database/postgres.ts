@@ -15,5 +15,9 @@ export async function openPostgres(connectionString: string): Promise<Driver> {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new Error(`Cannot open the database at DATABASE_URL: ${message || code}`);
   }
-  return { adapter: new PrismaPg(pool), close: () => pool.end() };
+  return {
+    adapter: new PrismaPg(pool),
+    runSql: async (sql, values) => (await pool.query(sql, values)).rows,
+    close: () => pool.end(),
+  };
 }

@@ -2,18 +2,12 @@ import { ApiError } from './api-error';
 
 export type RouteHandler = (request: Request) => Promise<Response>;
 
-/** Asks the host to compress a reply: Next.js drops a route's own length and encoding headers. */
-export const LARGE_REPLY_HEADER = 'x-large-reply';
-const LARGE_FROM = 2000;
-
 function reply(status: number, body: object): Response {
-  const json = JSON.stringify(body);
-  const headers = new Headers({
+  const headers = {
     'Content-Type': 'application/json; charset=utf-8',
     'Cache-Control': 'no-store',
-  });
-  if (json.length >= LARGE_FROM) headers.set(LARGE_REPLY_HEADER, '1');
-  return new Response(json, { status, headers });
+  };
+  return new Response(JSON.stringify(body), { status, headers });
 }
 
 function refusal({ status, code, message, extra }: ApiError): Response {

@@ -12,6 +12,7 @@ import {
   type Participant,
 } from '@qr-attendance/rules';
 
+import { sqlWithin } from '@/lib/database';
 import { ApiError } from '@/lib/http';
 
 import { underLedgerLock } from './ledger';
@@ -64,7 +65,7 @@ export async function importPeople(
       roomId,
       judged.filter((row) => !row.skip),
     );
-    await writeRows(tx, ownerId, ledger, { ...noRows(), participants });
+    await writeRows(sqlWithin(tx), ownerId, ledger, { ...noRows(), participants });
     const added = participants.length;
     return tx.import.create({ data: { ownerId, id, added, skipped: rows.length - added }, select });
   });

@@ -8,11 +8,11 @@ import {
   type SessionKey,
 } from '@qr-attendance/rules';
 
-import type { Transaction } from '@/lib/database';
+import type { RunSql } from '@/lib/database';
 
 import type { Position } from './ledger';
 import { asJsonArray, Statement } from './statement';
-import { selectList, tables, type Kind, type Stored } from './tables';
+import { selectList, tables, type ColumnType, type Kind, type Stored } from './tables';
 
 /** What the database held, at one moment, of the rows that a batch names. */
 export type KnownRows = {
@@ -88,7 +88,7 @@ function keysNamed(changes: Change[], sessionId: KnownRows['sessionId']): Keys {
 
 /** Reads, in one statement, all that is needed to judge and merge `changes`. */
 export async function readKnownRows(
-  client: Transaction,
+  run: RunSql,
   ownerId: string,
   changes: Change[],
 ): Promise<KnownRows> {
@@ -109,8 +109,8 @@ export async function readKnownRows(
   ): void {
     const columns = Object.entries(by);
     if (columns[0][1].length === 0) return;
-    const types: Record<string, string> = tables[kind].columns;
-    const arrays = columns.map(([column, values]) => statement.bindKeys(values, types[column]));
+    const types: Record<string, ColumnType> = tables[kind].columns;
+    const arrays = columns.map(([column, values]) => statement.bindAll(values, types[column]));
     const match = columns.map(([column], index) => `"${column}" = k${index}`).join(' AND ');
     const query = `SELECT t.* FROM unnest(${arrays}) k(${columns.map((_, index) => `k${index}`)}),
       LATERAL (SELECT ${select} FROM ${tables[kind].name} WHERE ${match} LIMIT 1) t WHERE ${only}`;
@@ -130,7 +130,7 @@ export async function readKnownRows(
   lookUp('sessions', 'sessions', { id: [...keys.sessions] });
   if (keys.marks.length > 0) {
     // A session that is not stored has no marks to look for.
-    const named = statement.bindKeys([...keys.sessions], 'uuid');
+    const named = statement.bindAll([...keys.sessions], 'uuid');
     const only = `k0 = ANY(ARRAY(SELECT id FROM "Session" WHERE id = ANY(${named})))`;
     const participantId = keys.marks.map((mark) => mark.participantId);
     lookUp('marks', 'marks', { sessionId: keys.marks.map(sessionId), participantId }, { only });
@@ -141,7 +141,7 @@ export async function readKnownRows(
       `(SELECT count(*)::int FROM "Room" WHERE ${owned} AND "deletedAt" IS NULL) AS "liveRooms"`,
     );
 
-  const found = await statement.firstRow<Found>(client, `SELECT ${parts}`);
+  const found = await statement.firstRow<Found>(run, `SELECT ${parts}`);
   return {
     ledger: found.ledger,
     rooms: new Map(found.rooms?.map((row) => [row.id, row])),

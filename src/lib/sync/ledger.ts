@@ -1,5 +1,5 @@
 import { signedOut } from '@/lib/accounts/tokens';
-import { database, type Transaction } from '@/lib/database';
+import { database, runSql, type Transaction } from '@/lib/database';
 
 /** A point in an account's history. Revisions compare only within one generation. */
 export type Position = { generation: string; revision: number };
@@ -13,15 +13,19 @@ export class LedgerMoved extends Error {}
 
 /** Whether another call of this account got in first, or another account took an id or a token. */
 export function lostARace(error: unknown): boolean {
-  type RawQueryError = { meta?: { driverAdapterError?: { cause?: { originalCode?: string } } } };
-  const code = (error as RawQueryError).meta?.driverAdapterError?.cause?.originalCode;
-  return error instanceof LedgerMoved || RACE_CODES.includes(code ?? '');
+  // The driver's own error, or Prisma's wrapping of it.
+  const { code, meta } = error as {
+    code?: string;
+    meta?: { driverAdapterError?: { cause?: { originalCode?: string } } };
+  };
+  const sqlState = meta?.driverAdapterError?.cause?.originalCode ?? code;
+  return error instanceof LedgerMoved || RACE_CODES.includes(sqlState ?? '');
 }
 
 /** Where the account stands, or undefined before its first sync. */
 export async function readLedger(ownerId: string): Promise<Position | undefined> {
-  const [ledger] = await database().$queryRaw<Position[]>`
-    SELECT generation, revision FROM "Ledger" WHERE "ownerId" = ${ownerId}`;
+  const sql = 'SELECT generation, revision FROM "Ledger" WHERE "ownerId" = $1';
+  const [ledger] = await runSql<Position>(sql, [ownerId]);
   return ledger;
 }
 

@@ -1,7 +1,7 @@
 import { limits } from '@qr-attendance/rules';
 
 import { signedOut } from '@/lib/accounts/tokens';
-import { database } from '@/lib/database';
+import { runSql } from '@/lib/database';
 
 import { asJsonArray, Statement } from './statement';
 import { kinds, noRows, selectList, tables, type StoredRows } from './tables';
@@ -35,7 +35,7 @@ export async function pullPage(ownerId: string, seen: number, reached: number): 
 
   // One statement sees one moment: a row rewritten meanwhile is on this page or counts as more.
   const page = await statement.firstRow<(StoredRows & Omit<Page, 'changes'>) | undefined>(
-    database(),
+    runSql,
     `WITH page AS MATERIALIZED (
       SELECT revision AS latest, ${end} AS "end" FROM "Ledger" WHERE "ownerId" = ${owner})
     SELECT latest, "end", ${lists} FROM page`,

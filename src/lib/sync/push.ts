@@ -1,6 +1,6 @@
 import { readOp, type Change, type OpResult } from '@qr-attendance/rules';
 
-import { database, type Transaction } from '@/lib/database';
+import { runSql, sqlWithin, type RunSql } from '@/lib/database';
 
 import { Batch, type Owner } from './batch';
 import { isAhead, revisionSeen } from './cursor';
@@ -26,13 +26,13 @@ function read(op: unknown): ReadOp {
 }
 
 async function mergeAndWrite(
-  client: Transaction,
+  run: RunSql,
   owner: Owner,
   ops: ReadOp[],
   cursor: string | null,
 ): Promise<Pushed> {
   const changes = ops.map(({ change }) => change).filter((change) => typeof change !== 'string');
-  const known = await readKnownRows(client, owner.id, changes);
+  const known = await readKnownRows(run, owner.id, changes);
   const before = known.ledger;
   if (!before || isAhead(cursor, before)) throw new LedgerMoved();
 
@@ -43,7 +43,7 @@ async function mergeAndWrite(
     return { id, status: 200, ...refusal };
   });
   const rows = batch.changedRows();
-  const ledger = await writeRows(client, owner.id, before, rows, overwritten);
+  const ledger = await writeRows(run, owner.id, before, rows, overwritten);
 
   if (revisionSeen(cursor, before.generation) < before.revision) return { results, ledger };
   // A device that was up to date lacks only what it just changed, at most two rows an op.
@@ -58,12 +58,12 @@ async function mergeAndWrite(
 export async function push(owner: Owner, ops: unknown[], cursor: string | null): Promise<Pushed> {
   const readOps = ops.map(read);
   try {
-    return await mergeAndWrite(database(), owner, readOps, cursor);
+    return await mergeAndWrite(runSql, owner, readOps, cursor);
   } catch (error) {
     if (!lostARace(error)) throw error;
   }
   return underLedgerLock(owner.id, async (tx, ledger) => {
     if (isAhead(cursor, ledger)) await renewGeneration(tx, owner.id);
-    return mergeAndWrite(tx, owner, readOps, cursor);
+    return mergeAndWrite(sqlWithin(tx), owner, readOps, cursor);
   });
 }

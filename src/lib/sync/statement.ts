@@ -1,4 +1,6 @@
-import type { Transaction } from '@/lib/database';
+import type { RunSql } from '@/lib/database';
+
+import type { ColumnType } from './tables';
 
 /** Gathers the parameters of one SQL statement that is put together from parts. */
 export class Statement {
@@ -9,13 +11,15 @@ export class Statement {
     return `$${this.values.push(value)}::${type}`;
   }
 
-  /** For checked ids and tokens, which hold no comma. One string costs Prisma less than an array. */
-  bindKeys(keys: string[], type: string): string {
-    return `string_to_array(${this.bind(keys.join(), 'text')}, ',')::${type}[]`;
+  /** An array, in which an empty word is null. One joined string is the cheapest to send and parse. */
+  bindAll(values: unknown[], type: ColumnType): string {
+    if (type === 'text') return this.bind(values, 'text[]');
+    const words = `string_to_array(${this.bind(values.join(), 'text')}, ',', '')`;
+    return type === 'word' ? words : `${words}::${type}[]`;
   }
 
-  async firstRow<Row>(client: Transaction, sql: string): Promise<Row> {
-    const [row] = await client.$queryRawUnsafe<Row[]>(sql, ...this.values);
+  async firstRow<Row>(run: RunSql, sql: string): Promise<Row> {
+    const [row] = await run<Row>(sql, this.values);
     return row;
   }
 }

@@ -14,12 +14,13 @@ import { ROOM_LIMIT } from './refusals';
 export const syncRequest = z.object({
   ops: z.array(z.unknown()),
   cursor: z.string().nullable().default(null),
+  echoMarks: z.boolean().default(true),
 });
 
 /** Pushes `ops`, then pulls a page. With nothing to push it takes no lock and writes nothing. */
 export async function sync(
   owner: Owner,
-  { ops, cursor }: z.output<typeof syncRequest>,
+  { ops, cursor, echoMarks }: z.output<typeof syncRequest>,
 ): Promise<SyncReply> {
   if (ops.length > limits.opsPerCall)
     throw new ApiError(413, 'too_large', `Send at most ${limits.opsPerCall} ops a call`);
@@ -33,7 +34,8 @@ export async function sync(
     page ?? (await pullPage(owner.id, revisionSeen(cursor, generation), ledger.revision));
   const reply = {
     results,
-    changes,
+    // A mark is stored whole, so those on the push's own page are just as they were sent.
+    changes: page && !echoMarks ? { ...changes, marks: [] } : changes,
     cursor: writeCursor({ generation, revision: end }),
     more: end < latest,
     remaining: latest - end,

@@ -11,14 +11,17 @@ export type Stored = {
 export type Kind = keyof Stored;
 export type StoredRows = { [K in Kind]: Stored[K][] };
 
+/** A `word` is text that has been checked to hold no comma: a day, a stamp, a status or a token. */
+export type ColumnType = 'uuid' | 'boolean' | 'word' | 'text';
+
 type Table<Row> = {
   name: string;
   key: string;
-  columns: Record<keyof Row, 'uuid' | 'text' | 'boolean'>;
+  columns: Record<keyof Row, ColumnType>;
 };
 
-const lifetime = { createdAt: 'text', updatedAt: 'text' } as const;
-const markKey = { roomId: 'uuid', date: 'text', participantId: 'uuid' } as const;
+const lifetime = { createdAt: 'word', updatedAt: 'word' } as const;
+const markKey = { roomId: 'uuid', date: 'word', participantId: 'uuid' } as const;
 
 export const tables: { [K in Kind]: Table<Stored[K]> } = {
   rooms: {
@@ -30,7 +33,7 @@ export const tables: { [K in Kind]: Table<Stored[K]> } = {
       name: 'text',
       description: 'text',
       ...lifetime,
-      deletedAt: 'text',
+      deletedAt: 'word',
     },
   },
   participants: {
@@ -42,17 +45,17 @@ export const tables: { [K in Kind]: Table<Stored[K]> } = {
       name: 'text',
       externalId: 'text',
       notes: 'text',
-      qrToken: 'text',
+      qrToken: 'word',
       active: 'boolean',
-      activeUpdatedAt: 'text',
+      activeUpdatedAt: 'word',
       ...lifetime,
-      deletedAt: 'text',
+      deletedAt: 'word',
     },
   },
   sessions: {
     name: '"Session"',
     key: 'id',
-    columns: { id: 'uuid', roomId: 'uuid', date: 'text', status: 'text', ...lifetime },
+    columns: { id: 'uuid', roomId: 'uuid', date: 'word', status: 'word', ...lifetime },
   },
   marks: {
     name: '"Mark"',
@@ -61,16 +64,16 @@ export const tables: { [K in Kind]: Table<Stored[K]> } = {
       id: 'uuid',
       sessionId: 'uuid',
       ...markKey,
-      status: 'text',
-      method: 'text',
-      markedAt: 'text',
-      updatedAt: 'text',
+      status: 'word',
+      method: 'word',
+      markedAt: 'word',
+      updatedAt: 'word',
     },
   },
   corrections: {
     name: '"Correction"',
     key: 'id',
-    columns: { id: 'uuid', markId: 'uuid', ...markKey, from: 'text', to: 'text', at: 'text' },
+    columns: { id: 'uuid', markId: 'uuid', ...markKey, from: 'word', to: 'word', at: 'word' },
   },
 };
 

@@ -1,4 +1,4 @@
-import type { Transaction } from '@/lib/database';
+import type { RunSql } from '@/lib/database';
 
 import { LedgerMoved, type Position } from './ledger';
 import { Statement } from './statement';
@@ -7,17 +7,31 @@ import { kinds, tables, type Kind, type StoredRows } from './tables';
 // If another account has stored the id since it was read, the null fails the whole statement.
 const KEEP_OWNER = `"ownerId" = CASE WHEN t."ownerId" = EXCLUDED."ownerId" THEN t."ownerId" END`;
 
-function insert(kind: Kind, rows: string, lastRevision: string, overwrite: boolean): string {
-  const { name, key } = tables[kind];
+function insert(
+  statement: Statement,
+  kind: Kind,
+  rows: Record<string, unknown>[],
+  lastRevision: number,
+): string {
   const columns = Object.entries(tables[kind].columns).filter(([column]) => column !== 'ownerId');
   const names = columns.map(([column]) => `"${column}"`);
-  const values = names.map((column) => (column === '"qrToken"' ? `nullif(${column}, '')` : column));
-  const updates = ['revision', ...names].map((column) => `${column} = EXCLUDED.${column}`);
-  const record = columns.map(([column, type]) => `"${column}" ${type}`);
-  return `INSERT INTO ${name} AS t ("ownerId", revision, ${names})
-    SELECT "ownerId", ${lastRevision} + ordinality, ${values}
-    FROM locked, ROWS FROM (json_to_recordset(${rows}) AS (${record})) WITH ORDINALITY
-    ${overwrite ? `ON CONFLICT (${key}) DO UPDATE SET ${KEEP_OWNER}, ${updates}` : ''}`;
+  const arrays = columns.map(([column, type]) =>
+    statement.bindAll(
+      rows.map((row) => row[column]),
+      type,
+    ),
+  );
+  return `INSERT INTO ${tables[kind].name} AS t ("ownerId", revision, ${names})
+    SELECT "ownerId", ${statement.bind(lastRevision, 'int')} + ordinality, ${names}
+    FROM locked, unnest(${arrays}) WITH ORDINALITY r(${names})`;
+}
+
+function overwrite(kind: Kind): string {
+  const { key, columns } = tables[kind];
+  const updates = ['revision', ...Object.keys(columns)]
+    .filter((column) => column !== 'ownerId')
+    .map((column) => `"${column}" = EXCLUDED."${column}"`);
+  return `ON CONFLICT (${key}) DO UPDATE SET ${KEEP_OWNER}, ${updates}`;
 }
 
 /**
@@ -27,7 +41,7 @@ function insert(kind: Kind, rows: string, lastRevision: string, overwrite: boole
  * spares a lookup for each.
  */
 export async function writeRows(
-  client: Transaction,
+  run: RunSql,
   ownerId: string,
   ledger: Position,
   rows: StoredRows,
@@ -39,23 +53,22 @@ export async function writeRows(
   let { revision } = ledger;
 
   for (const kind of kinds.filter((kind) => rows[kind].length > 0)) {
-    const json = statement.bind(JSON.stringify(rows[kind]), 'json');
-    const last = statement.bind(revision, 'int');
-    steps.push(`${kind} AS (${insert(kind, json, last, overwritten.includes(kind))})`);
+    const onConflict = overwritten.includes(kind) ? overwrite(kind) : '';
+    steps.push(`${kind} AS (${insert(statement, kind, rows[kind], revision)} ${onConflict})`);
     revision += rows[kind].length;
   }
   if (steps.length === 0) return ledger;
 
   const deletedRooms = rows.rooms.filter((room) => room.deletedAt).map((room) => room.id);
   if (deletedRooms.length > 0) {
-    const inDeletedRoom = `"roomId" = ANY(${statement.bind(deletedRooms, 'uuid[]')})`;
+    const inDeletedRoom = `"roomId" = ANY(${statement.bindAll(deletedRooms, 'uuid')})`;
     for (const kind of kinds.filter((kind) => kind !== 'rooms'))
       steps.push(`erased_${kind} AS (DELETE FROM ${tables[kind].name}
         WHERE "ownerId" = (SELECT "ownerId" FROM locked) AND ${inDeletedRoom})`);
   }
 
   const written = await statement.firstRow<object | undefined>(
-    client,
+    run,
     `WITH locked AS (
       UPDATE "Ledger" SET revision = ${statement.bind(revision, 'int')}
       WHERE "ownerId" = ${owner} AND revision = ${statement.bind(ledger.revision, 'int')}

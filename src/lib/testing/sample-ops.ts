@@ -1,8 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { QR_TOKEN_BYTES, qrTokenFrom, type Op } from '@qr-attendance/rules';
+import { QR_TOKEN_BYTES, qrTokenFrom, type Op as AnyOp } from '@qr-attendance/rules';
 
 // Valid ops to start from; `fields` may put anything in their payloads.
+
+export type Op = Required<AnyOp>;
 
 export const SAMPLE_DAY = '2027-01-05';
 

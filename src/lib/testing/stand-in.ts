@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 
 import { closeDatabase, openMemoryDatabase } from '@/lib/database/open';
 import { ApiError, route, type RouteHandler } from '@/lib/http';
+import { sendResponse, toRequest } from '@/lib/http/node-messages';
 
 import { callRoute } from './call-route';
 
@@ -34,15 +35,6 @@ export const faults = {
 };
 
 type Planned = { fault: Fault; path?: string; times: number };
-
-async function toRequest(incoming: IncomingMessage): Promise<Request> {
-  const body = await buffer(incoming);
-  return new Request(`http://${incoming.headers.host}${incoming.url}`, {
-    method: incoming.method,
-    headers: incoming.headers as Record<string, string>,
-    body: body.length > 0 ? body : null,
-  });
-}
 
 /** The real routes on a database in memory, with faults on demand. One at a time in a process. */
 export class StandIn {
@@ -75,12 +67,10 @@ export class StandIn {
   /** Serves on a free loopback port, and gives its address. */
   async listen(): Promise<string> {
     this.server = createServer((incoming, outgoing) => {
-      toRequest(incoming)
-        .then(this.handle)
-        .then(async (response) => {
-          outgoing.writeHead(response.status, Object.fromEntries(response.headers));
-          outgoing.end(Buffer.from(await response.arrayBuffer()));
-        })
+      // Read at once, so that a delayed call is whole even if its caller has gone.
+      buffer(incoming)
+        .then((body) => this.handle(toRequest(incoming, body)))
+        .then((response) => sendResponse(response, outgoing))
         .catch(() => outgoing.destroy());
     });
     await once(this.server.listen(0, '127.0.0.1'), 'listening');

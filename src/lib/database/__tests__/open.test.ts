@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { cp, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 
@@ -8,14 +9,14 @@ import { readSettings } from '@/lib/settings';
 import { postgresUrl } from '@/lib/testing/fresh-database';
 import { createScratch, type Scratch } from '@/lib/testing/scratch';
 
-import { database, signingSecret, type Transaction } from '..';
+import { database, runSql, signingSecret, type Transaction } from '..';
 import { openEmbedded } from '../embedded';
 import { closeDatabase, openDatabase } from '../open';
 
 let scratch: Scratch;
 const inFolder = (...names: string[]) => path.join(scratch.env.DATA_DIR, ...names);
-const open = (env = {}, migrations?: string) =>
-  openDatabase(readSettings({ ...scratch.env, ...env }), migrations);
+const open = (env = {}, migrations = 'prisma/migrations') =>
+  openDatabase(readSettings({ ...scratch.env, ...env }), { migrations });
 const addUser = (id: string) => database().user.create({ data: { id, name: id, email: id } });
 
 beforeAll(async () => {
@@ -85,10 +86,15 @@ describe.skipIf(postgresUrl)('the embedded database', () => {
     await addUser('renamed');
     const fsync = vi.spyOn(fs, 'fsyncSync');
     const log = inFolder('database/pg_wal');
-    for (const id of ['a', 'b', 'c']) {
+    const rename = (client: Transaction, name: string) =>
+      client.$executeRaw`UPDATE "User" SET name = ${name}`;
+    for (const commit of [
+      () => rename(database(), 'a'),
+      () => database().$transaction((tx) => rename(tx, 'b')),
+      () => runSql('UPDATE "User" SET name = $1', ['c']),
+    ]) {
       fsync.mockClear();
-      const rename = (client: Transaction) => client.$executeRaw`UPDATE "User" SET name = ${id}`;
-      await (id === 'b' ? database().$transaction(rename) : rename(database()));
+      await commit();
       const logFiles = fs.readdirSync(log).map((name) => fs.statSync(path.join(log, name)).ino);
       expect(logFiles).toContain(fs.fstatSync(fsync.mock.lastCall![0]).ino);
     }
@@ -118,9 +124,30 @@ describe.skipIf(postgresUrl)('the embedded database', () => {
     await addUser('still working');
   });
 
-  test('opens a folder whose lock was left behind a moment ago', async () => {
-    await mkdir(inFolder('database.lock'));
-    await expect(open()).resolves.toBeUndefined();
+  test('a statement outside a transaction still works after it failed', async () => {
+    await open();
+    await database().$executeRaw`CREATE TABLE once (n int UNIQUE DEFERRABLE INITIALLY DEFERRED)`;
+    const insert = (n: number) => runSql('INSERT INTO once VALUES ($1) RETURNING n', [n]);
+    expect(await insert(1)).toEqual([{ n: 1 }]);
+    await expect(insert(1)).rejects.toThrow('once_n_key');
+    await expect(insert(2 ** 40)).rejects.toThrow('out of range');
+    await expect(runSql('SELECT * FROM missing', [])).rejects.toThrow('does not exist');
+    expect(await insert(2)).toEqual([{ n: 2 }]);
+    expect(await database().$queryRaw`SELECT n FROM once ORDER BY n`).toEqual([{ n: 1 }, { n: 2 }]);
+  });
+
+  test('a statement never joins a transaction that is open', async () => {
+    await open();
+    await addUser('outside');
+    let renaming: Promise<unknown> | undefined;
+    const undone = database().$transaction(async () => {
+      renaming = runSql('UPDATE "User" SET name = $1 WHERE id = $2', ['Kept', 'outside']);
+      await setTimeout(100);
+      throw new Error('undo');
+    });
+    await expect(undone).rejects.toThrow('undo');
+    await renaming;
+    expect((await database().user.findUnique({ where: { id: 'outside' } }))?.name).toBe('Kept');
   });
 });
 

@@ -216,3 +216,15 @@ test('the result depends neither on order nor on how ops are split into calls', 
     { seed: 1, numRuns: 25 },
   );
 });
+
+test('text that means something in an array stays in its own row and field', async () => {
+  const { phone, room } = await withRoom(0);
+  const texts = ['Lima, Ana', 'NULL', '"', '\\', '{a,b}', "O'Neil", ','];
+  const sent = texts.map((text, index) => ({
+    name: text,
+    externalId: index % 2 ? text : null,
+    notes: index % 2 ? null : text,
+  }));
+  await phone.push(...sent.map((fields) => participantOp(room, fields)));
+  expect((await phone.newDevice().pull()).participants).toMatchObject(sent);
+});

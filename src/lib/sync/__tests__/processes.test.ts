@@ -1,4 +1,4 @@
-import { utimes, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
@@ -26,11 +26,6 @@ async function serverWithRoom(size: number, env: Record<string, string>) {
   const people = Array.from({ length: size }, () => participantOp(room));
   await phone.push(room, ...people);
   return { server, phone, people };
-}
-
-/** Spares each restart the wait for the dead process's lock to go stale. */
-async function ageLock(dataDir: string): Promise<void> {
-  if (!postgresUrl) await utimes(path.join(dataDir, 'database.lock'), 0, 0);
 }
 
 test('a large reply is compressed for a caller that can read it', async () => {
@@ -70,7 +65,6 @@ test(
       await setTimeout(5 + kill * 7);
       await server.stop('SIGKILL');
       await pushing;
-      if (kill > 0) await ageLock(server.dataDir);
       await server.restart();
     }
 

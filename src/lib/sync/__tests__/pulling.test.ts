@@ -2,7 +2,7 @@ import type { Op } from '@qr-attendance/rules';
 import { describe, expect, test } from 'vitest';
 
 import { database } from '@/lib/database';
-import type { ApiCaller } from '@/lib/testing/api-caller';
+import type { ApiCaller, FullReply } from '@/lib/testing/api-caller';
 import { postgresUrl, withFreshDatabase } from '@/lib/testing/fresh-database';
 import { at, deleteOp, markOp, nthDay, participantOp, roomOp } from '@/lib/testing/sample-ops';
 
@@ -33,6 +33,24 @@ test('a device gets what changed since its cursor, its own changes included', as
     false,
   ]);
   expect(Math.abs(Date.parse(serverTime) - Date.now())).toBeLessThan(60_000);
+});
+
+test('`echoMarks: false` leaves out the marks that the call stored, and no other row', async () => {
+  const {
+    phone,
+    people: [ana, ben],
+  } = await withRoom();
+  const quietly = async (op: Op) => {
+    const call = { ops: [op], cursor: phone.cursor, echoMarks: false };
+    const { body } = await phone.call<FullReply>('POST', '/sync', call);
+    phone.cursor = body.cursor;
+    return body.changes;
+  };
+  expect(await quietly(markOp(ana))).toMatchObject({ sessions: [{ status: 'open' }], marks: [] });
+
+  await phone.newDevice().push(markOp(ben, { status: 'absent', updatedAt: at(5) }));
+  expect((await quietly(markOp(ben))).marks).toMatchObject([{ status: 'absent' }]);
+  expect((await phone.newDevice().pull()).marks).toHaveLength(2);
 });
 
 describe('a sync with nothing new', () => {

@@ -1,6 +1,7 @@
 import {
   limits,
   mergeIfNew,
+  roomIdOf,
   syncReply,
   toOp,
   type Change,
@@ -16,6 +17,14 @@ import { byTable, changesIn } from '../store/server-rows';
 import type { AnyRow } from '../store/tables';
 
 export type Caller = <Reply>(call: Call<Reply>) => Promise<Reply>;
+
+/** A reply, with the ops and cursor that were sent and what it showed of this device's clock. */
+export type Answer = {
+  reply: SyncReply;
+  batch: PendingOp[];
+  cursor: string | null;
+  clock: { clockOffset?: number };
+};
 
 /** Deletions free a place for new rooms, and a parent must arrive before what is in it. */
 function sendingRank({ change }: PendingOp): number {
@@ -40,48 +49,72 @@ export class SyncClient {
 
   /** Sends and pulls until nothing is left. Throws at the first try that fails. */
   async run(): Promise<void> {
-    while (await this.exchange());
+    let answer: Answer | null = await this.ask();
+    while (answer) answer = await this.keep(answer);
   }
 
-  /** One request. True when another should follow. */
-  async exchange(): Promise<boolean> {
-    const { cursor, generation } = this.store.record;
+  /** One request, with the next batch of ops. */
+  async ask(cursor = this.store.record.cursor): Promise<Answer> {
     const batch = this.sendable()
       .sort((a, b) => sendingRank(a) - sendingRank(b))
       .slice(0, this.batchSize);
+    const ops = batch.map(({ id, change }) => toOp(id, change));
     const sentAt = this.store.device.clock();
-    const reply = await this.send({ ops: batch.map(({ id, change }) => toOp(id, change)), cursor });
+    const reply = await this.send({ ops, cursor, echoMarks: false });
     const receivedAt = this.store.device.clock();
+    // A reply that waited for a suspended app says nothing about the clock.
+    const prompt = Math.abs(receivedAt - sentAt) <= TIMEOUT_MS;
+    const clock = prompt ? { clockOffset: Date.parse(reply.serverTime) - receivedAt } : {};
+    return { reply, batch, cursor, clock };
+  }
 
+  /** Stores an answer. Gives the next one, or null when nothing is left to send or pull. */
+  async keep(answer: Answer): Promise<Answer | null> {
+    const { reply } = answer;
+    const { cursor, generation } = this.store.record;
     if (reply.generation !== this.acknowledgedIn) this.acknowledged.clear();
     this.acknowledgedIn = reply.generation;
     if (generation !== null && reply.generation !== generation) {
       await this.resendAfterRestore(reply);
-      return true;
+      return this.ask();
     }
     await this.noteResults(reply);
 
-    // A reply that waited for a suspended app says nothing about the clock.
-    const prompt = Math.abs(receivedAt - sentAt) <= TIMEOUT_MS;
-    const changes = changesIn(reply.changes);
-    const advanced = await this.store.storePage(changes, cursor, {
+    if (answer.cursor === cursor && (reply.more || this.sendable().length > 0)) {
+      // The server works on the next request while this page is stored.
+      const [stored, next] = [this.storePage(answer), this.ask(reply.cursor)];
+      await Promise.allSettled([stored, next]);
+      return stored.then(() => next);
+    }
+    if (!(await this.storePage(answer)) || this.sendable().length > 0) return this.ask();
+    this.batchSize = limits.opsPerCall;
+    return null;
+  }
+
+  /** True when the device now holds every row, and so the acknowledged ops have been removed. */
+  private async storePage({ reply, batch, cursor, clock }: Answer): Promise<boolean> {
+    const pulled = changesIn(reply.changes);
+    // The server holds these or later ones, and was asked not to send them back.
+    const accepted = batch
+      .filter(({ id, change }) => change.entity === 'mark' && this.acknowledged.has(id))
+      .map(({ change }) => change)
+      .filter((change) => !this.store.view.isDeleted(roomIdOf(change)));
+    const advanced = await this.store.storePage(pulled.concat(accepted), cursor, {
       cursor: reply.cursor,
       generation: reply.generation,
       lastError: null,
-      ...(prompt && { clockOffset: Date.parse(reply.serverTime) - receivedAt }),
+      ...clock,
       ...(!reply.more && { lastSyncedAt: reply.serverTime }),
     });
-    this.pulledRows = reply.more ? this.pulledRows + changes.length : 0;
+    this.pulledRows = reply.more ? this.pulledRows + pulled.length : 0;
     this.onProgress(reply.more ? this.pulledRows / (this.pulledRows + reply.remaining) : null);
-    if (reply.more || !advanced) return true;
+    if (reply.more || !advanced) return false;
 
     if (this.acknowledged.size > 0) {
       await this.store.reviseQueue((op) => (this.acknowledged.has(op.id) ? null : op));
       this.acknowledged.clear();
     }
-    if (this.sendable().length > 0) return true;
-    this.batchSize = limits.opsPerCall;
-    return false;
+    return true;
   }
 
   private sendable(): PendingOp[] {

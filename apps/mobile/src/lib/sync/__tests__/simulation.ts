@@ -19,6 +19,7 @@ import { createAccount } from '../../../../../../src/lib/testing/create-account'
 import { faults, type StandIn } from '../../../../../../src/lib/testing/stand-in';
 import { ApiError } from '../../api/api-error';
 import { callerOver, TestPhone } from '../../testing/test-phone';
+import type { Answer, SyncClient } from '../sync-client';
 
 const DATES = ['2026-03-02', '2026-03-09'];
 const HOUR = 3_600_000;
@@ -107,6 +108,8 @@ export async function simulate(server: StandIn, { clockErrors, steps }: Scenario
   const markedAbsent = new Set<string>();
   const corrections: (MarkKey & { from: MarkStatus; to: MarkStatus })[] = [];
 
+  const answers = new Map<SyncClient, Answer | null>();
+
   async function surviving(phone: TestPhone, work: () => Promise<unknown>) {
     await work().catch((error) => {
       if (!phone.disk.killed && !(error instanceof ApiError)) throw error;
@@ -135,9 +138,15 @@ export async function simulate(server: StandIn, { clockErrors, steps }: Scenario
     const people = store.view.in(roomId).participants();
     const person = people[pick % people.length];
     const form = { name: `Z ${sent.length} ${pick}`, externalId: null, notes: null };
+    // An answer that is not stored yet waits for the phone's next exchange, as a slow one would.
+    const exchange = async () => {
+      const waiting = answers.get(client);
+      answers.delete(client);
+      answers.set(client, await client.keep(waiting ?? (await client.ask())));
+    };
     const exchangeUnder = (fault: Parameters<StandIn['inject']>[0]) => () => (
       server.inject(fault),
-      client.exchange()
+      exchange().finally(() => server.heal())
     );
     phone.disk.writesUntilKill = killAfterWrites;
     if (person && (kind === 'scan' || kind === 'toggle')) {
@@ -152,7 +161,7 @@ export async function simulate(server: StandIn, { clockErrors, steps }: Scenario
       add: () => actions.addParticipant(roomId, form),
       renameRoom: () => actions.editRoom(roomId, { name: form.name, description: null }),
       removeRoom: () => actions.deleteRoom(roomIds[1]),
-      exchange: () => client.exchange(),
+      exchange,
       loseRequest: exchangeUnder(faults.loseRequest),
       loseReply: exchangeUnder(faults.loseReply),
       // The phone gives up; a later `repeat` may still deliver the request.

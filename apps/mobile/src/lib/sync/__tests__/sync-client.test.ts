@@ -116,9 +116,12 @@ describe('the queue', () => {
     requests.length = 0;
     const shares: (number | null)[] = [];
     a.client.onProgress = (share) => shares.push(share);
-    expect(await a.client.exchange()).toBe(true);
-    expect(a.store.queue.markCount).toBe(1);
-    await a.client.run();
+    let answer = await a.client.ask();
+    for (const page of [2, 3]) {
+      answer = (await a.client.keep(answer))!;
+      expect([requests.length, a.store.queue.markCount]).toEqual([page, 1]);
+    }
+    expect(await a.client.keep(answer)).toBeNull();
     expect(a.store.queue.size).toBe(0);
     expect(requests.map(({ ops }) => ops.length)).toEqual([2, 0, 0]);
     expect(shares).toEqual([2 / 6, 4 / 6, null]);
@@ -130,7 +133,7 @@ describe('the queue', () => {
     server.inject(
       async (request, serve) => (await a.actions.mark(keys[0], 'absent', 'manual'), serve(request)),
     );
-    await a.client.exchange();
+    await a.client.keep(await a.client.ask());
     expect(a.store.queue.ops().map(({ change }) => change.entity)).toEqual(['mark', 'correction']);
     expect(await a.statusOf(keys[0])).toBe('absent');
   });
