@@ -68,6 +68,22 @@ test('a mistyped address can be corrected', async ({ page, organizer, mailedCode
   await expect(shown(page, 'Password changed')).toBeVisible();
 });
 
+test('a reset whose reply was lost succeeds when it is sent again', async ({
+  page,
+  mailedCode,
+}) => {
+  await button(page, 'Send code').click();
+  await page
+    .context()
+    .route('**/auth/reset-confirm', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+  await enterCode(page, await mailedCode());
+  await expect(shown(page, 'No connection')).toBeVisible();
+  await button(page, 'Set new password').click();
+  await expect(shown(page, 'Password changed')).toBeVisible();
+});
+
 test('it needs a connection', async ({ page, context }) => {
   await context.setOffline(true);
   await button(page, 'Send code').click();

@@ -27,6 +27,10 @@ async function enterBy(path: string, body: object): Promise<void> {
   await enterAccount(credentials);
 }
 
+function revoke(token: string): void {
+  request(serverAddress(), token, { path: '/auth/logout', reply: emptyReply }).catch(() => {});
+}
+
 export function signIn(form: SignInForm): Promise<void> {
   return enterBy('/auth/login', form);
 }
@@ -39,8 +43,15 @@ export function createAccount(form: RegisterForm): Promise<void> {
 export async function signOut(): Promise<void> {
   const token = accountState.getState().credentials?.token;
   await leaveAccount('unless-ops-wait');
-  if (!token) return;
-  request(serverAddress(), token, { path: '/auth/logout', reply: emptyReply }).catch(() => {});
+  if (token) revoke(token);
+}
+
+/** Tries a password without entering the account. */
+export async function passwordWorks({ email, password }: SignInForm): Promise<boolean> {
+  const login = { path: '/auth/login', body: { email, password }, reply: tokenReply };
+  const reply = await request(serverAddress(), null, login).catch(() => null);
+  if (reply) revoke(reply.token);
+  return reply !== null;
 }
 
 export async function changePassword(

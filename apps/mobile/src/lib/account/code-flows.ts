@@ -10,12 +10,13 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 
-import { ApiError } from '../api/api-error';
+import { ApiError, isUnreachable } from '../api/api-error';
 import { request } from '../api/request';
 import { serverAddress } from '../api/server-address';
 import { readStored } from '../store/stored-json';
-import { emptyReply, refreshUser } from './account-calls';
+import { emptyReply, passwordWorks, refreshUser } from './account-calls';
 import { updateCredentials } from './account-state';
+import { isCodeRefusal } from './problem';
 import type { Workspace } from './workspace';
 
 const sentCode = z.object({ email: z.string(), delivery: deliveryField, resendAt: z.number() });
@@ -103,7 +104,16 @@ export async function confirmEmail(workspace: Workspace, body: ConfirmEmailForm)
   await noteSentCode(confirmationFlow(workspace), null);
 }
 
+/** The code of a reset whose reply never came, and which may so have been used up by it. */
+let unansweredCode: string | undefined;
+
 export async function resetPassword(body: ResetConfirmForm): Promise<void> {
-  await request(serverAddress(), null, { path: '/auth/reset-confirm', body, reply: emptyReply });
+  try {
+    await request(serverAddress(), null, { path: '/auth/reset-confirm', body, reply: emptyReply });
+  } catch (error) {
+    if (isUnreachable(error)) unansweredCode = body.code;
+    const usedUp = isCodeRefusal(error) && unansweredCode === body.code;
+    if (!usedUp || !(await passwordWorks(body))) throw error;
+  }
   await noteSentCode(resetFlow, null);
 }
