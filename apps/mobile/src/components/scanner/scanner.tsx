@@ -16,8 +16,8 @@ import { ListPage } from '@/components/ui/page';
 import { useWorkspace } from '@/lib/account/hooks';
 import { useCamera } from '@/lib/scanner/use-camera';
 import { useDoor } from '@/lib/scanner/use-door';
-import { useDayCounts } from '@/lib/sessions/use-day-counts';
 import { useDayList } from '@/lib/sessions/use-day-list';
+import { useDays } from '@/lib/store/hooks';
 import { useCloseSync } from '@/lib/sync/hooks';
 
 import { CameraPanel } from './camera-panel';
@@ -37,7 +37,7 @@ export function Scanner({
   const day = { roomId: room.id, date };
   const [listChosen, setListChosen] = useState(false);
   const [torch, setTorch] = useState(false);
-  const counts = useDayCounts(day);
+  const loading = useDays(room.id, [date]);
   const door = useDoor(day);
   const camera = useCamera({ active: useIsFocused() && !listChosen, torch, onCode: door.see });
   const byHand = listChosen || camera.problem !== null;
@@ -66,7 +66,7 @@ export function Scanner({
       )}
       empty={
         byHand ? (
-          <DayPlaceholder counts={counts} roomIsEmpty={list.roomIsEmpty} />
+          <DayPlaceholder loading={loading} roomIsEmpty={list.roomIsEmpty} />
         ) : (
           <AppText ink="grey">Point the camera at a card.</AppText>
         )
@@ -80,12 +80,17 @@ export function Scanner({
             onPress={() => setListChosen(!listChosen)}
             style={styles.button}
           />
-          <Button label="Finish" disabled={!counts.loaded} onPress={finish} style={styles.button} />
+          <Button
+            label="Finish"
+            disabled={!loading.loaded}
+            onPress={finish}
+            style={styles.button}
+          />
         </>
       }
     >
       <KeepAwake />
-      <Tally counts={counts} date={date} onDate={onDate} />
+      <Tally {...day} onDate={onDate} />
       {!byHand && (
         <CameraPanel camera={camera} results={door.results} torch={torch} onTorch={setTorch} />
       )}

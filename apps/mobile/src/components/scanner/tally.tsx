@@ -1,4 +1,4 @@
-import { longDay } from '@qr-attendance/rules';
+import { longDay, type SessionKey } from '@qr-attendance/rules';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +7,14 @@ import { AppText } from '@/components/ui/app-text';
 import { DayPicker } from '@/components/ui/day-picker';
 import { Notice } from '@/components/ui/notice';
 import { space } from '@/constants/theme';
-import type { DayCounts } from '@/lib/sessions/use-day-counts';
+import { useDayCounts } from '@/lib/sessions/use-day-counts';
 import { useToday } from '@/lib/use-today';
 
-type Props = { counts: DayCounts; date: string; onDate: (date: string) => void };
+type Props = SessionKey & { onDate: (date: string) => void };
 
 /** The counter, and the date that it counts. */
-export function Tally({ counts: { loaded, present, total }, date, onDate }: Props): ReactElement {
+export function Tally({ roomId, date, onDate }: Props): ReactElement {
+  const { loaded, present, total } = useDayCounts({ roomId, date });
   const today = useToday();
   return (
     <>

@@ -3,24 +3,24 @@ import type { ReactElement } from 'react';
 
 import { NobodyPanel } from '@/components/participants/nobody-panel';
 import { MessagePanel } from '@/components/ui/panel';
-import type { DayCounts } from '@/lib/sessions/use-day-counts';
+import type { Loading } from '@/lib/store/hooks';
 
 /** Why a day's list has no rows. */
 export function DayPlaceholder({
-  counts,
+  loading,
   roomIsEmpty,
 }: {
-  counts: DayCounts;
+  loading: Loading;
   roomIsEmpty: boolean;
 }): ReactElement {
-  if (counts.loaded) return <NobodyPanel roomIsEmpty={roomIsEmpty} />;
-  if (!counts.error) return <MessagePanel title="Loading the marks" />;
+  if (loading.loaded) return <NobodyPanel roomIsEmpty={roomIsEmpty} />;
+  if (!loading.error) return <MessagePanel title="Loading the marks" />;
   return (
     <MessagePanel
       icon={CircleX}
       ink="red"
       title="The marks could not be read"
-      hint={counts.error}
+      hint={loading.error}
     />
   );
 }

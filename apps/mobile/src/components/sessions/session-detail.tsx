@@ -44,7 +44,7 @@ export function SessionDetail({ session }: { session: Session }): ReactElement {
       renderRow={(id) => (
         <MarkRow roomId={roomId} date={date} participantId={id} onToggle={list.keepListed} />
       )}
-      empty={<DayPlaceholder counts={counts} roomIsEmpty={list.roomIsEmpty} />}
+      empty={<DayPlaceholder loading={counts} roomIsEmpty={list.roomIsEmpty} />}
       after={<CorrectionLog roomId={roomId} date={date} />}
       footer={
         <>

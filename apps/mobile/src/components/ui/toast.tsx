@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -8,6 +7,7 @@ import { cardSurface, corner, space } from '@/constants/theme';
 import { describeStorageError } from '@/lib/store/storage-error';
 
 import { Notice, type NoticeProps } from './notice';
+import { SlideIn } from './slide-in';
 
 type Toast = Pick<NoticeProps, 'tone' | 'title' | 'detail'>;
 
@@ -37,24 +37,24 @@ export function ToastHost(): ReactElement {
   const toast = useToast((state) => state.toast);
   // Over the title, where it hides no row that is about to be tapped.
   const { top } = useSafeAreaInsets();
-  const slide = useSharedValue(0);
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: slide.get() }] }));
   useEffect(() => {
     if (!toast) return;
-    slide.set(-space.lg);
-    slide.set(withTiming(0, { duration: 150 }));
     const timer = setTimeout(
       () => useToast.setState({ toast: null }),
       toast.tone === 'red' ? 8000 : 3500,
     );
     return () => clearTimeout(timer);
-  }, [toast, slide]);
+  }, [toast]);
   return (
     <View role="status" style={[styles.host, { top: top + space.md }]}>
       {toast && (
-        <Animated.View style={[styles.toast, sliding]}>
-          <Notice {...toast} />
-        </Animated.View>
+        <View style={styles.place}>
+          <SlideIn key={toast.title} distance={space.lg} duration={150}>
+            <View style={styles.toast}>
+              <Notice {...toast} />
+            </View>
+          </SlideIn>
+        </View>
       )}
     </View>
   );
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: space.lg,
   },
-  toast: { ...cardSurface, borderRadius: corner.control, maxWidth: 420, width: '100%' },
+  place: { maxWidth: 420, width: '100%' },
+  toast: { ...cardSurface, borderRadius: corner.control },
 });

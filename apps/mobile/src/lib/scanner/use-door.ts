@@ -1,5 +1,5 @@
 import type { SessionKey } from '@qr-attendance/rules';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { useWorkspace } from '../account/hooks';
 import { signal } from './feedback';
@@ -49,10 +49,13 @@ export function useDoor(day: SessionKey): Door {
     });
     const { participantId } = result;
     if (!participantId) return;
-    setRecent(({ date, ids }) => {
-      const others = date === day.date ? ids.filter((id) => id !== participantId) : [];
-      return { date: day.date, ids: [participantId, ...others].slice(0, RECENT_SCANS) };
-    });
+    // The list may follow a frame later; the result must not wait for it.
+    startTransition(() =>
+      setRecent(({ date, ids }) => {
+        const others = date === day.date ? ids.filter((id) => id !== participantId) : [];
+        return { date: day.date, ids: [participantId, ...others].slice(0, RECENT_SCANS) };
+      }),
+    );
   }
 
   function see(text: string): void {

@@ -1,15 +1,9 @@
 import type { SessionKey } from '@qr-attendance/rules';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useDays, useInRoom } from '../store/hooks';
+import { useDays, useInRoom, type Loading } from '../store/hooks';
 
-export type DayCounts = {
-  loaded: boolean;
-  error: string | null;
-  present: number;
-  absent: number;
-  total: number;
-};
+export type DayCounts = Loading & { present: number; absent: number; total: number };
 
 /** Loads the day and keeps it in memory while the component is mounted. */
 export function useDayCounts({ roomId, date }: SessionKey): DayCounts {

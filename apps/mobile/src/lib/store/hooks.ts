@@ -15,11 +15,10 @@ export function useInRoom<T>(roomId: string, select: (room: RoomView) => T): T {
   return useLocal(({ view }) => select(view.in(roomId)));
 }
 
+export type Loading = { loaded: boolean; error: string | null };
+
 /** Keeps the marks of `dates` in memory while the component is mounted. */
-export function useDays(
-  roomId: string,
-  dates: string[],
-): { loaded: boolean; error: string | null } {
+export function useDays(roomId: string, dates: string[]): Loading {
   const { store } = useWorkspace();
   const [error, setError] = useState<string | null>(null);
   const wanted = dates.join();
