@@ -1,3 +1,4 @@
+import { ApiCaller } from '../src/lib/testing/api-caller';
 import {
   button,
   confirm,
@@ -147,7 +148,8 @@ test('with an expired token, scanning goes on and the queue is sent after signin
   await page.getByRole('button', { name: 'Sign in again to sync' }).click();
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await button(page, 'Sign in').click();
-  expect((await (await pushed).json()).changes.marks).toHaveLength(1);
+  const token = (await pushed).request().headers().authorization.replace('Bearer ', '');
+  expect((await new ApiCaller(organizer.url, token).pull()).marks).toHaveLength(1);
   await expect(counter(page)).toHaveText('1/13');
 });
 

@@ -22,7 +22,7 @@ export const emailField = z
   .max(254, 'Enter a valid e-mail address')
   .pipe(z.email('Enter a valid e-mail address'));
 
-export const newPasswordField = z
+const newPasswordField = z
   .string()
   .min(limits.passwordMin, `Use at least ${limits.passwordMin} characters`)
   .max(limits.passwordMax, `Use at most ${limits.passwordMax} characters`);
@@ -57,7 +57,6 @@ export const confirmEmailForm = z.object({ code: codeField });
 export type ConfirmEmailForm = z.output<typeof confirmEmailForm>;
 
 export const resetRequestForm = z.object({ email: emailField });
-export type ResetRequestForm = z.output<typeof resetRequestForm>;
 
 export const resetConfirmForm = z.object({
   email: emailField,

@@ -22,7 +22,7 @@ function optionalText(max: number): z.ZodType<string | null, string | null | und
     .transform((value) => value || null);
 }
 
-export const roomNameField = text(limits.roomName).min(1, 'Enter a name');
+const roomNameField = text(limits.roomName).min(1, 'Enter a name');
 export const personNameField = text(limits.personName).min(1, 'Enter a name');
 export const externalIdField = optionalText(limits.externalId);
 

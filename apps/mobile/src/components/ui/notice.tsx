@@ -5,7 +5,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { corner, size, space, tint, type Tint } from '@/constants/theme';
 
@@ -29,6 +29,7 @@ export type NoticeProps = {
   large?: boolean;
   role?: 'alert' | 'status';
   onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
   /** A small button at the right. */
   children?: ReactNode;
 };
@@ -42,11 +43,12 @@ export function Notice({
   large,
   role,
   onPress,
+  style,
   children,
 }: NoticeProps): ReactElement {
   const Icon = icon ?? ICONS[tone];
   const { wash, ink } = tint[tone];
-  const style = [styles.notice, { backgroundColor: wash }];
+  const look = [styles.notice, { backgroundColor: wash }, style];
   const content = (
     <>
       <Icon aria-hidden color={ink} size={large ? 28 : 18} />
@@ -67,12 +69,12 @@ export function Notice({
     </>
   );
   return onPress ? (
-    <Tap onPress={onPress} style={style}>
+    <Tap onPress={onPress} style={look}>
       {content}
       <ChevronRight aria-hidden color={ink} size={18} />
     </Tap>
   ) : (
-    <View role={role} style={style}>
+    <View role={role} style={look}>
       {content}
       {children}
     </View>

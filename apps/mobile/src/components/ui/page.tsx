@@ -54,9 +54,14 @@ function Frame({
       {footer ? (
         <View style={styles.foot}>
           <View
-            style={[styles.content, wide && styles.roomy, narrow && styles.narrow, styles.buttons]}
+            style={[
+              styles.content,
+              wide && styles.roomy,
+              narrow && styles.narrow,
+              styles.footInset,
+            ]}
           >
-            {footer}
+            <View style={[styles.buttons, wide && !narrow && styles.atRight]}>{footer}</View>
           </View>
         </View>
       ) : null}
@@ -145,7 +150,9 @@ const styles = StyleSheet.create({
   aboveRows: { marginBottom: space.lg },
   belowRows: { marginTop: space.lg },
   foot: { backgroundColor: color.card, borderColor: color.hairline, borderTopWidth: 1 },
-  buttons: { flexDirection: 'row', gap: space.sm, paddingVertical: space.md },
+  footInset: { paddingVertical: space.md },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  atRight: { alignSelf: 'flex-end', width: 420 },
   cell: {
     backgroundColor: color.card,
     borderColor: color.hairline,

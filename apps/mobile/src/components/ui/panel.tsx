@@ -42,7 +42,7 @@ export function MessagePanel({
           {hint}
         </AppText>
       ) : null}
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </Panel>
   );
 }
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     minHeight: 160,
     padding: space.xl,
   },
+  actions: { alignItems: 'center', gap: space.sm, marginTop: space.sm },
   centred: { maxWidth: 420, textAlign: 'center' },
 });

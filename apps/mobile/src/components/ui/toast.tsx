@@ -3,11 +3,12 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { cardSurface, corner, space } from '@/constants/theme';
+import { cardSurface, corner, size, space } from '@/constants/theme';
 import { describeStorageError } from '@/lib/store/storage-error';
 
 import { Notice, type NoticeProps } from './notice';
 import { SlideIn } from './slide-in';
+import { useWide } from './use-wide';
 
 type Toast = Pick<NoticeProps, 'tone' | 'title' | 'detail'>;
 
@@ -35,8 +36,9 @@ export async function toastOnSave<Result>(
 
 export function ToastHost(): ReactElement {
   const toast = useToast((state) => state.toast);
-  // Over the title, where it hides no row that is about to be tapped.
   const { top } = useSafeAreaInsets();
+  // On a phone it takes the title's place, clear of the keyboard and of the next row to be tapped.
+  const place = useWide() ? styles.corner : { top: top + space.sm };
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
@@ -46,12 +48,12 @@ export function ToastHost(): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <View role="status" style={[styles.host, { top: top + space.md }]}>
+    <View role="status" style={[styles.host, place]}>
       {toast && (
-        <View style={styles.place}>
+        <View style={styles.width}>
           <SlideIn key={toast.title} distance={space.lg} duration={150}>
             <View style={styles.toast}>
-              <Notice {...toast} />
+              <Notice {...toast} style={styles.tall} />
             </View>
           </SlideIn>
         </View>
@@ -68,6 +70,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: space.lg,
   },
-  place: { maxWidth: 420, width: '100%' },
+  corner: { alignItems: 'flex-end', bottom: size.button + space.xxl },
+  width: { maxWidth: 420, width: '100%' },
   toast: { ...cardSurface, borderRadius: corner.control },
+  tall: { minHeight: 58 },
 });

@@ -17,7 +17,7 @@ export type Progress = {
 const A4_MM = { portrait: [210, 297], landscape: [297, 210] };
 const WORK_SLICE_MS = 30;
 
-export function escapeHtml(text: string): string {
+function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 

@@ -6,9 +6,9 @@ export function hasDigit(text: string): boolean {
   return /\p{Nd}/u.test(text);
 }
 
-/** "-", "N/A" and a formula's error stand for nothing. */
+/** "-", "N/A", a formula's error and the fence around a pasted list stand for nothing. */
 export function isPlaceholder(text: string): boolean {
-  return /^([-–—.?_*]+|#?n\/a|#[a-z/0]+[!?])$/i.test(text) || text === 'NULL';
+  return /^([-–—.?_*]+|#?n\/a|#[a-z/0]+[!?]|```\w*)$/i.test(text) || text === 'NULL';
 }
 
 export function looksLikeName(text: string): boolean {

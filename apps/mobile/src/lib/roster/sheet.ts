@@ -9,7 +9,7 @@ export type Sheet = { name: string; rows: SheetRow[] };
 /** A reason not to import a file, in words for the organizer. */
 export class RosterRefusal extends Error {}
 
-export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_COLUMNS = 200;
 
 // Well past the longest name, so that a cell that is cut here is still skipped as too long.

@@ -34,6 +34,7 @@ describe('gives the same two people and their IDs from', () => {
       'a header of two rows': 'No.,Name,,ID\n,Last,First,\n1,Voigt,Mara,0041\n2,Núñez,Teo,0057',
       'a repeated header and a footer':
         'Name,ID\n----,--\nMara Voigt,0041\nName,ID\nTeo Núñez,0057\nTotal,2\nGenerated on 5 Jan 2027',
+      'a list pasted with its fence': '```csv\nMara Voigt,0041\nTeo Núñez,0057\n```',
       'IDs guarded from Excel': 'Name,ID\nMara Voigt,"=""0041"""\nTeo Núñez,\'0057',
       'decoy columns':
         "#,Parent's name,User name,Class ID,Student name,Roll no.\n1,Ute Voigt,mv,7,Mara Voigt,0041\n2,Eva Núñez,tn,7,Teo Núñez,0057",

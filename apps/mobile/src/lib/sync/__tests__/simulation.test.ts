@@ -10,8 +10,8 @@ const seed = Number(process.env.SIMULATION_SEED ?? 1);
 
 let server: StandIn;
 beforeAll(async () => {
-  // Pages this small make nearly every pull a paged one.
-  Object.assign(limits, { rowsPerPage: 6 });
+  // Limits this small split nearly every pull into pages, and many a push into batches.
+  Object.assign(limits, { rowsPerPage: 6, opsPerCall: 5 });
   server = await StandIn.start();
 });
 afterAll(() => server.close());

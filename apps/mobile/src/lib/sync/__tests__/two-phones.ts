@@ -9,7 +9,7 @@ import { callerOver, TestPhone } from '../../testing/test-phone';
 
 export { faults } from '../../../../../../src/lib/testing/stand-in';
 
-export const DATE = '2026-01-05';
+const DATE = '2026-01-05';
 
 /** Call at the top of a test file. Each call of the result gives two phones that share a synced room. */
 export function withStandIn() {
