@@ -1,4 +1,5 @@
-import { cp, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../../package.json';
@@ -62,12 +63,14 @@ export const command: Target = {
 
 export const emptyDatabase: Target = {
   name: 'empty database',
-  inputs: [],
+  inputs: ['scripts/targets/server.ts'],
   output: join(DIST, 'empty-database.tgz'),
   async build(output) {
     const { PGlite } = await import('@electric-sql/pglite');
-    const pglite = await PGlite.create();
-    await writeFile(output, await (await pglite.dumpDataDir('gzip', true)).bytes());
-    await pglite.close();
+    const { create } = await import('tar');
+    const folder = await mkdtemp(join(tmpdir(), 'qr-attendance-'));
+    await (await PGlite.create(folder)).close();
+    await create({ file: output, cwd: folder, gzip: true, portable: true }, ['.']);
+    await rm(folder, { recursive: true });
   },
 };
