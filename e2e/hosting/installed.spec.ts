@@ -18,15 +18,7 @@ const test = base.extend<{ installed: { server: RunningServer; web: string } }>(
       const home = await mkdtemp(join(tmpdir(), 'qr-attendance-'));
       execFileSync('npm', ['pack', '--silent', '--pack-destination', home], { cwd: ROOT });
       const [tarball] = await readdir(home);
-      const install = [
-        'install',
-        '--silent',
-        '--prefer-offline',
-        '-g',
-        '--prefix',
-        home,
-        `./${tarball}`,
-      ];
+      const install = ['install', '--silent', '--offline', '-g', '--prefix', home, `./${tarball}`];
       execFileSync('npm', install, { cwd: home });
 
       const server = await startServer({ command: [`${home}/bin/qr-attendance`], cwd: home });

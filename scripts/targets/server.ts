@@ -1,8 +1,7 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { build } from 'esbuild';
-import manifest from '../../package.json';
 import { DIST, ROOT, runTool } from '../lib/tools';
 import type { Target } from './stale';
 
@@ -20,6 +19,26 @@ const require = process.getBuiltinModule('module').createRequire(import.meta.url
 
 // It finds its WebAssembly beside its own modules, so it is shipped as it is, unbundled.
 const PGLITE = '@electric-sql/pglite';
+
+// Not a dependency of the package, since `npm install -g <git URL>` loses those.
+const FILE_LOCK = 'fs-native-extensions';
+
+/** Ships the module as one file, with its binaries where it looks for them. */
+async function shipFileLock(): Promise<void> {
+  const [from, to] = [ROOT, DIST].map((folder) => join(folder, 'node_modules', FILE_LOCK));
+  await build({
+    entryPoints: [from],
+    outfile: join(to, 'index.js'),
+    bundle: true,
+    platform: 'node',
+  });
+  for (const part of ['package.json', 'LICENSE', 'prebuilds']) {
+    await cp(join(from, part), join(to, part), {
+      recursive: true,
+      filter: (file) => !/^(android|ios)-/.test(basename(file)),
+    });
+  }
+}
 
 export const prismaClient: Target = {
   name: 'database client',
@@ -52,12 +71,13 @@ export const command: Target = {
       target: 'node20',
       format: 'esm',
       banner: { js: BANNER },
-      external: [PGLITE, ...Object.keys(manifest.dependencies)],
+      external: [PGLITE, FILE_LOCK],
     });
     await cp(join(ROOT, 'node_modules', PGLITE), join(DIST, 'node_modules', PGLITE), {
       recursive: true,
       filter: (file) => !/\.(map|c?ts|tar\.gz)$/.test(file),
     });
+    await shipFileLock();
   },
 };
 
