@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { postgresUrl } from '@/lib/testing/fresh-database';
@@ -40,6 +44,14 @@ describe.skipIf(postgresUrl)('one port', () => {
 
   test('a backwards range gets the whole file', async () => {
     expect((await get('/', { headers: { range: 'bytes=9-1' } })).status).toBe(200);
+  });
+
+  test('a body of unstated length is refused past the limit, and its rest is let go', async () => {
+    const upload = request(`${server.url}/auth/login`, { method: 'POST' });
+    upload.write(' ');
+    upload.end(Buffer.alloc(30_000_000, ' '));
+    const [[reply]] = await Promise.all([once(upload, 'response'), once(upload, 'finish')]);
+    expect([reply.statusCode, await json(reply)]).toMatchObject([413, { code: 'too_large' }]);
   });
 
   test.each(['/', '/health', '/nothing'])('%s has the security headers', async (path) => {

@@ -41,4 +41,6 @@ export async function sendResponse(response: Response, outgoing: ServerResponse)
   if (encoding)
     outgoing.setHeader('Content-Encoding', encoding).setHeader('Vary', 'Accept-Encoding');
   outgoing.end(encoding ? ENCODERS[encoding](body) : body);
+  // A body that the route stopped reading would otherwise hold its connection open.
+  outgoing.req.removeAllListeners('readable').resume();
 }
