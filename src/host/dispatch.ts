@@ -1,16 +1,20 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 
+import { ApiError, refusal, SERVER_FAILED } from '@/lib/http';
 import { sendResponse, toRequest } from '@/lib/http/node-messages';
 import type { Settings } from '@/lib/settings';
 
 import { loadApiRoutes } from './api-routes';
 import { clientAddressReader } from './client-address';
 import { API_BUILD, WEB_BUILD } from './installed-files';
-import { replyError } from './reply-error';
 import { setSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 const topFolder = (pathname: string): string => pathname.split('/')[1];
+
+function replyError(response: ServerResponse, error: ApiError): void {
+  void sendResponse(refusal(error), response);
+}
 
 /** Sends each request to its API route or to the web app. */
 export async function createDispatcher(settings: Settings): Promise<RequestListener> {
@@ -25,7 +29,8 @@ export async function createDispatcher(settings: Settings): Promise<RequestListe
     const [pathname] = url.split('?');
     const route = routes.get(pathname);
     const handle = route?.get(method);
-    const notFound = (): void => replyError(response, 404, 'not_found', 'No such address');
+    const notFound = (): void =>
+      replyError(response, new ApiError(404, 'not_found', 'No such address'));
 
     if (handle) {
       request.headers['x-client-address'] = clientAddress(request);
@@ -33,7 +38,7 @@ export async function createDispatcher(settings: Settings): Promise<RequestListe
     } else if (route) {
       const allowed = [...route.keys()].join(', ');
       response.setHeader('Allow', allowed);
-      replyError(response, 405, 'wrong_method', `${pathname} takes ${allowed}`);
+      replyError(response, new ApiError(405, 'wrong_method', `${pathname} takes ${allowed}`));
     } else if (['GET', 'HEAD'].includes(method) && !apiFolders.has(topFolder(pathname))) {
       webApp(request, response, notFound);
     } else {
@@ -45,7 +50,7 @@ export async function createDispatcher(settings: Settings): Promise<RequestListe
     dispatch(request, response).catch((error: Error) => {
       console.error(error.stack);
       if (response.headersSent) response.destroy();
-      else replyError(response, 500, 'server_error', 'The server failed. Try again.');
+      else replyError(response, SERVER_FAILED);
     });
   };
 }

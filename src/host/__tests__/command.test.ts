@@ -29,6 +29,8 @@ test('SIGTERM lets a running request finish, and what it wrote is there afterwar
   const [reply] = await once(slow.end(JSON.stringify(ACCOUNT)), 'response');
   const { token } = (await json(reply)) as { token: string };
   expect(await stopped).toBe(0);
+  // Printed only once the database is closed and its folder unlocked.
+  expect(server.output()).toContain('Stopped.');
 
   await server.restart();
   expect((await call(`${server.url}/me`, token)).user.email).toBe(ACCOUNT.email);

@@ -9,3 +9,5 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+export const SERVER_FAILED = new ApiError(500, 'server_error', 'The server failed. Try again.');

@@ -1,3 +1,3 @@
-export { ApiError } from './api-error';
+export { ApiError, SERVER_FAILED } from './api-error';
 export { readBody } from './read-body';
-export { route, type RouteHandler } from './route';
+export { refusal, route, type RouteHandler } from './route';

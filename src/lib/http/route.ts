@@ -1,4 +1,4 @@
-import { ApiError } from './api-error';
+import { ApiError, SERVER_FAILED } from './api-error';
 
 export type RouteHandler = (request: Request) => Promise<Response>;
 
@@ -10,7 +10,7 @@ function reply(status: number, body: object): Response {
   return new Response(JSON.stringify(body), { status, headers });
 }
 
-function refusal({ status, code, message, extra }: ApiError): Response {
+export function refusal({ status, code, message, extra }: ApiError): Response {
   const response = reply(status, { ...extra.body, code, message });
   if (status === 429) {
     const seconds = Math.max(1, Math.ceil(extra.retryAfterSeconds ?? 60));
@@ -29,7 +29,7 @@ export function route(handle: (request: Request) => Promise<object>): RouteHandl
       // The stack alone: an error's other fields can hold what the request carried.
       const detail = error instanceof Error ? error.stack : error;
       console.error(`${request.method} ${new URL(request.url).pathname} failed:`, detail);
-      return refusal(new ApiError(500, 'server_error', 'The server failed. Try again.'));
+      return refusal(SERVER_FAILED);
     }
   };
 }

@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 
 import { closeDatabase, openMemoryDatabase } from '@/lib/database/open';
-import { ApiError, route, type RouteHandler } from '@/lib/http';
+import { ApiError, route, SERVER_FAILED, type RouteHandler } from '@/lib/http';
 import { sendResponse, toRequest } from '@/lib/http/node-messages';
 
 import { callRoute } from './call-route';
@@ -25,7 +25,7 @@ export const faults = {
     return (request, serve) => setTimeout(ms).then(() => serve(request));
   },
   refuse,
-  fail: refuse(500, 'server_error', 'The server failed. Try again.'),
+  fail: route(() => Promise.reject(SERVER_FAILED)),
   loseRequest: dropConnection,
   /** The call takes effect, and its caller never hears. */
   loseReply: (request: Request, serve: RouteHandler): Promise<never> =>

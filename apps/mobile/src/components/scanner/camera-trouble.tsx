@@ -1,10 +1,8 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { MessagePanel } from '@/components/ui/panel';
-import { space } from '@/constants/theme';
 import type { CameraProblem } from '@/lib/scanner/camera-contract';
 
 import { openCameraSettings } from './open-camera-settings';
@@ -38,16 +36,10 @@ export function CameraTrouble({
 }): ReactElement {
   return (
     <MessagePanel icon={CameraOff} ink="amber" {...EXPLANATIONS[problem]}>
-      <View style={styles.buttons}>
-        {['denied', 'missing', 'busy'].includes(problem) && (
-          <Button small label="Open settings" onPress={() => openCameraSettings(onRetry)} />
-        )}
-        {problem !== 'insecure' && <Button small look="soft" label="Try again" onPress={onRetry} />}
-      </View>
+      {['denied', 'missing', 'busy'].includes(problem) && (
+        <Button small label="Open settings" onPress={() => openCameraSettings(onRetry)} />
+      )}
+      {problem !== 'insecure' && <Button small look="soft" label="Try again" onPress={onRetry} />}
     </MessagePanel>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, justifyContent: 'center' },
-});

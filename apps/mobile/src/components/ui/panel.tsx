@@ -56,6 +56,12 @@ const styles = StyleSheet.create({
     minHeight: 160,
     padding: space.xl,
   },
-  actions: { alignItems: 'center', gap: space.sm, marginTop: space.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    justifyContent: 'center',
+    marginTop: space.sm,
+  },
   centred: { maxWidth: 420, textAlign: 'center' },
 });
