@@ -9,7 +9,7 @@ import { screenOptions, sheetOptions } from '@/components/shell/screen-options';
 import { Sidebar } from '@/components/shell/sidebar';
 import { useWide } from '@/components/ui/use-wide';
 import { accountState } from '@/lib/account/account-state';
-import { SignedInContext } from '@/lib/account/hooks';
+import { SignedInContext } from '@/lib/workspace/hooks';
 
 export const unstable_settings = { anchor: 'index' };
 

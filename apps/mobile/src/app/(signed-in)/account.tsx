@@ -9,7 +9,7 @@ import { SyncBanners } from '@/components/sync/sync-banners';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { useWide } from '@/components/ui/use-wide';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 
 export default function AccountScreen(): ReactElement {
   const workspace = useWorkspace();

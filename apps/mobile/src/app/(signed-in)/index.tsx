@@ -15,7 +15,7 @@ import { ListPage } from '@/components/ui/page';
 import { MessagePanel } from '@/components/ui/panel';
 import { useWide } from '@/components/ui/use-wide';
 import { space } from '@/constants/theme';
-import { useSignedIn } from '@/lib/account/hooks';
+import { useSignedIn } from '@/lib/workspace/hooks';
 import { useLocal } from '@/lib/store/hooks';
 import { useSyncActivity } from '@/lib/sync/hooks';
 

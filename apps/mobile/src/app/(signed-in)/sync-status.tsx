@@ -8,7 +8,7 @@ import { PendingRow } from '@/components/sync/pending-row';
 import { Notice } from '@/components/ui/notice';
 import { ListPage } from '@/components/ui/page';
 import { MessagePanel } from '@/components/ui/panel';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 import { NO_CONNECTION } from '@/lib/api/api-error';
 import { useLocal } from '@/lib/store/hooks';
 import { useSyncActivity } from '@/lib/sync/hooks';

@@ -9,7 +9,7 @@ import { leaveTo } from '@/components/ui/page-heading';
 import { Panel } from '@/components/ui/panel';
 import { showToast } from '@/components/ui/toast';
 import { changePassword } from '@/lib/account/account-calls';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 
 import { knownPasswordKind, newPasswordKind, thenFocus, thenSubmit } from './field-kinds';
 import { ProblemNotice } from './problem-notice';

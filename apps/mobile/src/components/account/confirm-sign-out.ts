@@ -1,7 +1,7 @@
 import { askToConfirm } from '@/components/ui/confirm';
 import { toastOnSave } from '@/components/ui/toast';
 import { signOut } from '@/lib/account/account-calls';
-import type { Workspace } from '@/lib/account/workspace';
+import type { Workspace } from '@/lib/workspace/workspace';
 import { waitingLabel } from '@/lib/sync/queue-status';
 
 /** Signs out, after a warning if anything has not reached the server. */

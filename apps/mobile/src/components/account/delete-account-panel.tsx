@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
 import { showToast } from '@/components/ui/toast';
 import { deleteAccount } from '@/lib/account/account-calls';
-import { useSignedIn } from '@/lib/account/hooks';
+import { useSignedIn } from '@/lib/workspace/hooks';
 
 import { knownPasswordKind, thenSubmit } from './field-kinds';
 import { ProblemNotice } from './problem-notice';

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
 import { confirmationFlow, confirmEmail } from '@/lib/account/code-flows';
-import { useSignedIn } from '@/lib/account/hooks';
+import { useSignedIn } from '@/lib/workspace/hooks';
 import { isCodeRefusal } from '@/lib/account/problem';
 
 import { CodeField } from './code-field';

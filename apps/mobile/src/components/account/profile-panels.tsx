@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Panel } from '@/components/ui/panel';
 import { StatusLabel } from '@/components/ui/status-label';
 import { space } from '@/constants/theme';
-import { useSignedIn } from '@/lib/account/hooks';
+import { useSignedIn } from '@/lib/workspace/hooks';
 
 import { EmailConfirmation } from './email-confirmation';
 

@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { refreshUser } from '@/lib/account/account-calls';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 import { useSyncActivity } from '@/lib/sync/hooks';
 
 // The screens that show the plan or the confirmation, and how often each asks again.

@@ -1,4 +1,4 @@
-import { useSignedIn } from '@/lib/account/hooks';
+import { useSignedIn } from '@/lib/workspace/hooks';
 import { CONNECT_TO_CONTINUE } from '@/lib/api/api-error';
 import { useSyncActivity } from '@/lib/sync/hooks';
 

@@ -1,7 +1,7 @@
 import type { ImportReply } from '@qr-attendance/rules';
 import { useState } from 'react';
 
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 import { ApiError, CONNECT_TO_CONTINUE, isUnreachable } from '@/lib/api/api-error';
 import {
   prepareImport,

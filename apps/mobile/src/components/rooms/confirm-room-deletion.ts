@@ -1,6 +1,6 @@
 import { askToConfirm } from '@/components/ui/confirm';
 import { toastOnSave } from '@/components/ui/toast';
-import type { Workspace } from '@/lib/account/workspace';
+import type { Workspace } from '@/lib/workspace/workspace';
 import { plural } from '@/lib/plural';
 
 /** Says what will be lost, and deletes the room if the organizer agrees. True if it was deleted. */

@@ -12,7 +12,7 @@ import { leaveTo } from '@/components/ui/page-heading';
 import { Panel } from '@/components/ui/panel';
 import { toastOnSave } from '@/components/ui/toast';
 import { useEditorExit } from '@/components/ui/use-editor-exit';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 
 import { confirmRoomDeletion } from './confirm-room-deletion';
 import { useCanAddRoom } from './use-can-add-room';

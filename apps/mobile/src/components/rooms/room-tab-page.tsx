@@ -13,7 +13,7 @@ import { ListPage } from '@/components/ui/page';
 import { Shortcuts, type Shortcut } from '@/components/ui/shortcuts';
 import { useWide } from '@/components/ui/use-wide';
 import { space } from '@/constants/theme';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 
 import { useRoom } from './room-context';
 

@@ -1,6 +1,6 @@
 import { canAddRoom } from '@qr-attendance/rules';
 
-import { useSignedIn } from '@/lib/account/hooks';
+import { useSignedIn } from '@/lib/workspace/hooks';
 import { useLocal } from '@/lib/store/hooks';
 
 export function useCanAddRoom(): boolean {

@@ -13,7 +13,7 @@ import { SyncBanners } from '@/components/sync/sync-banners';
 import { AppText, Heading } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ListPage } from '@/components/ui/page';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 import { useCamera } from '@/lib/scanner/use-camera';
 import { useDoor } from '@/lib/scanner/use-door';
 import { useDayList } from '@/lib/sessions/use-day-list';

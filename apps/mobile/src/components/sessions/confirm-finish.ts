@@ -2,7 +2,7 @@ import { longDay, missingAtFinish, today, type SessionKey } from '@qr-attendance
 
 import { askToConfirm } from '@/components/ui/confirm';
 import { showToast, toastOnSave } from '@/components/ui/toast';
-import type { Workspace } from '@/lib/account/workspace';
+import type { Workspace } from '@/lib/workspace/workspace';
 
 /** Says how many will be marked absent, and finishes if the organizer agrees. The day must be loaded. */
 export async function confirmFinish(

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import { StatusLabel } from '@/components/ui/status-label';
 import { toastOnSave } from '@/components/ui/toast';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 import { useInRoom } from '@/lib/store/hooks';
 
 const STATUSES = {

@@ -8,7 +8,7 @@ import { SyncBanners } from '@/components/sync/sync-banners';
 import { Button } from '@/components/ui/button';
 import { NumberTiles } from '@/components/ui/number-tiles';
 import { ListPage } from '@/components/ui/page';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 import { useDayCounts } from '@/lib/sessions/use-day-counts';
 import { useDayList } from '@/lib/sessions/use-day-list';
 import { useCloseSync } from '@/lib/sync/hooks';

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { askToConfirm } from '@/components/ui/confirm';
 import { Notice } from '@/components/ui/notice';
 import { toastOnSave } from '@/components/ui/toast';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 import { plural } from '@/lib/plural';
 import { useLocal } from '@/lib/store/hooks';
 

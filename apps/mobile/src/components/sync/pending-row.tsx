@@ -9,7 +9,7 @@ import { askToConfirm } from '@/components/ui/confirm';
 import { StatusLabel } from '@/components/ui/status-label';
 import { toastOnSave } from '@/components/ui/toast';
 import { space } from '@/constants/theme';
-import { useWorkspace } from '@/lib/account/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 import { useLocal } from '@/lib/store/hooks';
 import type { PendingOp } from '@/lib/store/queue';
 import { describeChange, problemOf } from '@/lib/sync/queue-status';

@@ -10,7 +10,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { toastOnSave } from '@/components/ui/toast';
-import { useSignedIn, useWorkspace } from '@/lib/account/hooks';
+import { useSignedIn, useWorkspace } from '@/lib/workspace/hooks';
 import { useLocal } from '@/lib/store/hooks';
 import { useSyncActivity } from '@/lib/sync/hooks';
 import { hasProblem, waitingLabel } from '@/lib/sync/queue-status';

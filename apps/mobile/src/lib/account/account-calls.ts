@@ -14,7 +14,7 @@ import { request } from '../api/request';
 import { serverAddress } from '../api/server-address';
 import { whenCachedForOffline } from '../offline-cache';
 import { accountState, enterAccount, leaveAccount, updateCredentials } from './account-state';
-import type { Workspace } from './workspace';
+import type { Workspace } from '../workspace/workspace';
 
 export const emptyReply = z.object({});
 

@@ -9,7 +9,7 @@ import { serverAddress } from '../api/server-address';
 import { describeStorageError } from '../store/storage-error';
 import { readStored } from '../store/stored-json';
 import { onVaultChangedElsewhere, readVault, writeVault } from './credential-vault';
-import { openWorkspace, type Workspace } from './workspace';
+import { openWorkspace, type Workspace } from '../workspace/workspace';
 
 // One stored value, so that no kill can pair one account's token with another's queue.
 // A null token has expired: the data stays open until the organizer signs in again.

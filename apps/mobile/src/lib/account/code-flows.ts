@@ -17,7 +17,7 @@ import { readStored } from '../store/stored-json';
 import { emptyReply, passwordWorks, refreshUser } from './account-calls';
 import { updateCredentials } from './account-state';
 import { isCodeRefusal } from './problem';
-import type { Workspace } from './workspace';
+import type { Workspace } from '../workspace/workspace';
 
 const sentCode = z.object({ email: z.string(), delivery: deliveryField, resendAt: z.number() });
 export type SentCode = z.output<typeof sentCode>;

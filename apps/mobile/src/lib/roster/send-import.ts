@@ -1,6 +1,6 @@
 import { importReply, type ImportReply, type ImportRequest } from '@qr-attendance/rules';
 
-import type { Workspace } from '../account/workspace';
+import type { Workspace } from '../workspace/workspace';
 import { ApiError, NO_CONNECTION } from '../api/api-error';
 import { newId } from '../device/random';
 import type { Entry } from './entries';

@@ -1,6 +1,6 @@
 import { readCard, type Participant, type SessionKey } from '@qr-attendance/rules';
 
-import type { Workspace } from '../account/workspace';
+import type { Workspace } from '../workspace/workspace';
 import { describeStorageError } from '../store/storage-error';
 
 // A queue is waiting at the door: a slow server gets no longer than this to name a new card.

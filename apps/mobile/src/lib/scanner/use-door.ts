@@ -1,7 +1,7 @@
 import type { SessionKey } from '@qr-attendance/rules';
 import { startTransition, useEffect, useState } from 'react';
 
-import { useWorkspace } from '../account/hooks';
+import { useWorkspace } from '../workspace/hooks';
 import { signal } from './feedback';
 import { scanCard, type ScanResult } from './scan-card';
 import { GATE_TICK_MS, SightingGate } from './sighting-gate';

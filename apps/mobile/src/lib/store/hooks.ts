@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useWorkspace } from '../account/hooks';
+import { useWorkspace } from '../workspace/hooks';
 import type { LocalState } from './local-store';
 import type { RoomView } from './room-view';
 import { describeStorageError } from './storage-error';

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { useWorkspace } from '../account/hooks';
+import { useWorkspace } from '../workspace/hooks';
 import type { SyncActivity } from './sync-scheduler';
 
 export function useSyncActivity<T>(select: (activity: SyncActivity) => T): T {

@@ -10,8 +10,8 @@ import ImportSheet from '@/app/(signed-in)/room/[roomId]/import';
 import PrintSheet from '@/app/(signed-in)/room/[roomId]/print';
 import { RoomContext } from '@/components/rooms/room-context';
 import { showToast } from '@/components/ui/toast';
-import { SignedInContext } from '@/lib/account/hooks';
-import { openWorkspace, type Workspace } from '@/lib/account/workspace';
+import { SignedInContext } from '@/lib/workspace/hooks';
+import { openWorkspace, type Workspace } from '@/lib/workspace/workspace';
 
 const mockFiles = new Map<string, Uint8Array>();
 
