@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { ListPage } from '@/components/ui/page';
 import { MessagePanel } from '@/components/ui/panel';
 import { useWorkspace } from '@/lib/workspace/hooks';
-import { NO_CONNECTION } from '@/lib/api/api-error';
+import { NO_CONNECTION } from '@/lib/api/call-error';
 import { useLocal } from '@/lib/store/hooks';
 import { useSyncActivity } from '@/lib/sync/hooks';
 import { waitingLabel } from '@/lib/sync/queue-status';

@@ -1,5 +1,5 @@
 import { useSignedIn } from '@/lib/workspace/hooks';
-import { CONNECT_TO_CONTINUE } from '@/lib/api/api-error';
+import { CONNECT_TO_CONTINUE } from '@/lib/api/call-error';
 import { useSyncActivity } from '@/lib/sync/hooks';
 
 /** Why the server cannot be asked right now, if there is a reason. */

@@ -2,7 +2,7 @@ import type { ImportReply } from '@qr-attendance/rules';
 import { useState } from 'react';
 
 import { useWorkspace } from '@/lib/workspace/hooks';
-import { ApiError, CONNECT_TO_CONTINUE, isUnreachable } from '@/lib/api/api-error';
+import { CallError, CONNECT_TO_CONTINUE, isUnreachable } from '@/lib/api/call-error';
 import {
   prepareImport,
   sendImport,
@@ -19,14 +19,14 @@ export type ImportState =
 
 function describe(error: unknown): string {
   if (isUnreachable(error)) return CONNECT_TO_CONTINUE;
-  if (!(error instanceof ApiError)) return 'The import failed. Try again.';
+  if (!(error instanceof CallError)) return 'The import failed. Try again.';
   return error.code === 'unknown_room'
     ? 'This room is not on the server. Open its sync problem on the Rooms screen.'
     : error.message;
 }
 
 function wasRefused(error: unknown): boolean {
-  return error instanceof ApiError && !isUnreachable(error) && (error.reply?.status ?? 500) < 500;
+  return error instanceof CallError && !isUnreachable(error) && (error.reply?.status ?? 500) < 500;
 }
 
 export function useImport(roomId: string): [ImportState, (choice: ImportChoice) => void] {

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError } from '../api/api-error';
+import { CallError } from '../api/call-error';
 import { request, type Call } from '../api/request';
 import { serverAddress } from '../api/server-address';
 import { describeStorageError } from '../store/storage-error';
@@ -38,11 +38,11 @@ const turn = new Mutex();
 async function callAs<Reply>(userId: string, call: Call<Reply>): Promise<Reply> {
   const { credentials } = accountState.getState();
   const token = credentials?.user.id === userId ? credentials.token : null;
-  if (!token) throw new ApiError('signed_out', 'Sign in again to continue');
+  if (!token) throw new CallError('signed_out', 'Sign in again to continue');
   try {
     return await request(serverAddress(), token, call);
   } catch (error) {
-    if (error instanceof ApiError && error.code === 'signed_out') {
+    if (error instanceof CallError && error.code === 'signed_out') {
       await amend((known) => (known.token === token ? { ...known, token: null } : known));
     }
     throw error;

@@ -10,7 +10,7 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 
-import { ApiError, isUnreachable } from '../api/api-error';
+import { CallError, isUnreachable } from '../api/call-error';
 import { request } from '../api/request';
 import { serverAddress } from '../api/server-address';
 import { readStored } from '../store/stored-json';
@@ -42,7 +42,7 @@ export function confirmationFlow(workspace: Workspace): CodeFlow {
       workspace
         .call({ path: '/auth/verify-request', reply: deliveryReply })
         .catch(async (error: unknown) => {
-          if (!(error instanceof ApiError) || error.code !== 'already_verified') throw error;
+          if (!(error instanceof CallError) || error.code !== 'already_verified') throw error;
           await refreshUser(workspace);
           return null;
         }),
@@ -92,7 +92,7 @@ export async function askForCode(
     const reply = await flow.ask(email);
     return { sent: reply && waiting(reply.delivery), fresh: reply !== null };
   } catch (error) {
-    if (!(error instanceof ApiError) || error.code !== 'resend_wait') throw error;
+    if (!(error instanceof CallError) || error.code !== 'resend_wait') throw error;
     const { delivery } = deliveryReply.parse(error.reply?.body);
     return { sent: waiting(delivery, error.reply?.retryAfterSeconds), fresh: false };
   }

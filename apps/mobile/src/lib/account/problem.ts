@@ -1,7 +1,7 @@
 import { codeRules } from '@qr-attendance/rules';
 import * as z from 'zod';
 
-import { ApiError, CONNECT_TO_CONTINUE, isUnreachable, NO_CONNECTION } from '../api/api-error';
+import { CallError, CONNECT_TO_CONTINUE, isUnreachable, NO_CONNECTION } from '../api/call-error';
 import { describeStorageError } from '../store/storage-error';
 
 /** What went wrong, and the way forward. */
@@ -10,7 +10,7 @@ export type Problem = { title: string; detail?: string };
 const incorrectCode = z.object({ triesLeft: z.number() });
 
 export function describeProblem(error: unknown): Problem {
-  if (!(error instanceof ApiError)) return { title: describeStorageError(error) };
+  if (!(error instanceof CallError)) return { title: describeStorageError(error) };
   if (isUnreachable(error)) {
     const detail = error.code === 'no_connection' ? CONNECT_TO_CONTINUE : error.message;
     return { title: NO_CONNECTION, detail };
@@ -40,5 +40,5 @@ export function describeProblem(error: unknown): Problem {
 
 /** True when the typed code is of no more use, unlike after a lost connection. */
 export function isCodeRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.code.startsWith('code_');
+  return error instanceof CallError && error.code.startsWith('code_');
 }

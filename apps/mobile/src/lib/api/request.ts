@@ -1,7 +1,7 @@
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import * as z from 'zod';
 
-import { ApiError, NO_CONNECTION } from './api-error';
+import { CallError, NO_CONNECTION } from './call-error';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -14,7 +14,7 @@ export type Call<Reply> = {
 
 const errorBody = z.object({ code: z.string(), message: z.string() });
 
-/** Checks that an answer is our server's, and turns a refusal into an `ApiError`. */
+/** Checks that an answer is our server's, and turns a refusal into an `CallError`. */
 export function readAnswer<Reply>(
   reply: z.ZodType<Reply>,
   { status, data, headers }: Pick<AxiosResponse<unknown>, 'status' | 'data' | 'headers'>,
@@ -29,13 +29,13 @@ export function readAnswer<Reply>(
     if (parsed.success) return parsed.data;
   } else {
     const error = errorBody.safeParse(data).data;
-    if (error) throw new ApiError(error.code, error.message, answer);
+    if (error) throw new CallError(error.code, error.message, answer);
   }
   const message =
     status >= 500 && status !== 511
       ? 'The server is not answering'
       : 'Another page answered instead of the server. This Wi-Fi may need a sign-in.';
-  throw new ApiError('not_our_server', message, answer);
+  throw new CallError('not_our_server', message, answer);
 }
 
 export async function request<Reply>(
@@ -56,8 +56,8 @@ export async function request<Reply>(
     })
     .catch((error: unknown) => {
       throw isAxiosError(error) && error.code === 'ETIMEDOUT'
-        ? new ApiError('timeout', 'The server took too long to answer')
-        : new ApiError('no_connection', NO_CONNECTION);
+        ? new CallError('timeout', 'The server took too long to answer')
+        : new CallError('no_connection', NO_CONNECTION);
     });
   return readAnswer(call.reply, answer);
 }

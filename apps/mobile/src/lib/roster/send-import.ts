@@ -1,7 +1,7 @@
 import { importReply, type ImportReply, type ImportRequest } from '@qr-attendance/rules';
 
 import type { Workspace } from '../workspace/workspace';
-import { ApiError, NO_CONNECTION } from '../api/api-error';
+import { CallError, NO_CONNECTION } from '../api/call-error';
 import { newId } from '../device/random';
 import type { Entry } from './entries';
 import { previewOf } from './preview';
@@ -17,7 +17,7 @@ export async function prepareImport(
   roomId: string,
   { entries, ticks }: ImportChoice,
 ): Promise<ImportAttempt> {
-  if (!(await sync.now())) throw new ApiError('no_connection', NO_CONNECTION);
+  if (!(await sync.now())) throw new CallError('no_connection', NO_CONNECTION);
   const { toAdd, skipped } = previewOf(entries, store.view.in(roomId).participants(), ticks);
   return { request: { id: newId(), roomId, rows: toAdd }, skippedHere: skipped };
 }

@@ -9,7 +9,7 @@ import {
   type SyncRequest,
 } from '@qr-attendance/rules';
 
-import { ApiError } from '../api/api-error';
+import { CallError } from '../api/call-error';
 import { TIMEOUT_MS, type Call } from '../api/request';
 import { isRoomDeletion, type LocalStore } from '../store/local-store';
 import type { PendingOp } from '../store/queue';
@@ -126,7 +126,7 @@ export class SyncClient {
     try {
       return await this.call({ path: '/sync', body, reply });
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
+      if (!(error instanceof CallError)) throw error;
       if (error.code === 'room_limit') return reply.parse(error.reply?.body);
       if (body.ops.length > 0 && (error.code === 'timeout' || error.reply?.status === 413)) {
         this.batchSize = Math.ceil(body.ops.length / 2);

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError } from '../api/api-error';
+import { CallError } from '../api/call-error';
 import type { LocalStore } from '../store/local-store';
 import { describeStorageError } from '../store/storage-error';
 import type { SyncClient } from './sync-client';
@@ -94,7 +94,7 @@ export class SyncScheduler {
     const { connected, signedIn } = this.activity.getState();
     if (!connected || !signedIn) return;
     this.failuresInARow++;
-    const lastError = error instanceof ApiError ? error.message : describeStorageError(error);
+    const lastError = error instanceof CallError ? error.message : describeStorageError(error);
     // When the storage itself is what failed, the count in memory has to do.
     await this.store
       .updateRecord(({ failedTries }) => ({ failedTries: failedTries + 1, lastError }))

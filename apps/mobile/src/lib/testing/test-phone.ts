@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { Mark, MarkKey, SessionKey } from '@qr-attendance/rules';
 
-import { ApiError, NO_CONNECTION } from '../api/api-error';
+import { CallError, NO_CONNECTION } from '../api/call-error';
 import { readAnswer } from '../api/request';
 import { Actions } from '../store/actions';
 import type { DayView } from '../store/day-view';
@@ -22,7 +22,7 @@ export function callerOver(handle: Handler, token: string): Caller {
       body: JSON.stringify(body),
     });
     const response = await handle(request).catch((error: unknown) => {
-      throw error instanceof ApiError ? error : new ApiError('no_connection', NO_CONNECTION);
+      throw error instanceof CallError ? error : new CallError('no_connection', NO_CONNECTION);
     });
     const data: unknown = await response.json().catch(() => null);
     return readAnswer(reply, { status: response.status, data, headers: {} });

@@ -17,7 +17,7 @@ import { expect } from 'vitest';
 import { ApiCaller } from '../../../../../../src/lib/testing/api-caller';
 import { createAccount } from '../../../../../../src/lib/testing/create-account';
 import { faults, type StandIn } from '../../../../../../src/lib/testing/stand-in';
-import { ApiError } from '../../api/api-error';
+import { CallError } from '../../api/call-error';
 import { callerOver, TestPhone } from '../../testing/test-phone';
 import type { Answer, SyncClient } from '../sync-client';
 
@@ -112,7 +112,7 @@ export async function simulate(server: StandIn, { clockErrors, steps }: Scenario
 
   async function surviving(phone: TestPhone, work: () => Promise<unknown>) {
     await work().catch((error) => {
-      if (!phone.disk.killed && !(error instanceof ApiError)) throw error;
+      if (!phone.disk.killed && !(error instanceof CallError)) throw error;
     });
     if (phone.disk.killed) await phone.restart();
     phone.disk.writesUntilKill = Infinity;
@@ -165,7 +165,7 @@ export async function simulate(server: StandIn, { clockErrors, steps }: Scenario
       loseRequest: exchangeUnder(faults.loseRequest),
       loseReply: exchangeUnder(faults.loseReply),
       // The phone gives up; a later `repeat` may still deliver the request.
-      arriveLate: exchangeUnder(() => Promise.reject(new ApiError('timeout', 'Timed out'))),
+      arriveLate: exchangeUnder(() => Promise.reject(new CallError('timeout', 'Timed out'))),
       repeat: () => server.handle(sent[sent.length - 1 - (pick % sent.length)].clone()),
       restart: () => phone.restart(),
       ...(person && {

@@ -3,7 +3,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 
 import { database } from '../../../../../../src/lib/database';
 import { renewGenerations } from '../../../../../../src/lib/sync/generation';
-import { ApiError } from '../../api/api-error';
+import { CallError } from '../../api/call-error';
 import { TestPhone } from '../../testing/test-phone';
 import { describeChange, hasProblem, problemOf, waitingLabel } from '../queue-status';
 import { liftRefusals } from '../retry';
@@ -139,7 +139,7 @@ describe('the queue', () => {
   });
 
   test.each([
-    ['a timeout', () => Promise.reject(new ApiError('timeout', 'Timed out'))],
+    ['a timeout', () => Promise.reject(new CallError('timeout', 'Timed out'))],
     ['a proxy’s 413', async () => new Response('Too large', { status: 413 })],
   ])('halves the batch after %s', async (_, fault) => {
     const { server, a, keys, requests } = await setUp();

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { ApiError } from '../../api/api-error';
+import { CallError } from '../../api/call-error';
 import { TestPhone } from '../../testing/test-phone';
 import { hasProblem, problemOf } from '../queue-status';
 import { SyncScheduler } from '../sync-scheduler';
@@ -69,7 +69,7 @@ test.each(['connected', 'signedIn'])(
 
 test('the tenth failed try makes a Sync problem, which is still retried within 20 s', async () => {
   const { phone, run } = await setUp();
-  run.mockRejectedValue(new ApiError('timeout', 'The server took too long to answer'));
+  run.mockRejectedValue(new CallError('timeout', 'The server took too long to answer'));
   await phone.createRoom('Choir');
   while (run.mock.calls.length < 9) await pass(100);
   expect(hasProblem(phone.store.state.getState())).toBe(false);
@@ -91,7 +91,7 @@ test('the tenth failed try makes a Sync problem, which is still retried within 2
 
 test('a new connection cuts a back-off short', async () => {
   const { run, sync } = await setUp();
-  run.mockRejectedValue(new ApiError('no_connection', 'No connection'));
+  run.mockRejectedValue(new CallError('no_connection', 'No connection'));
   await pass(120_000);
   run.mockClear();
   sync.setLink({ connected: true });

@@ -1,5 +1,5 @@
 /** An error that our server answered with, or a request that got no answer of ours. */
-export class ApiError extends Error {
+export class CallError extends Error {
   constructor(
     /** The server's code, or `timeout`, `no_connection` or `not_our_server`. */
     readonly code: string,
@@ -16,6 +16,7 @@ export const CONNECT_TO_CONTINUE = 'Connect to the internet to continue';
 /** True when our server was not reached, so that nothing is known about the outcome. */
 export function isUnreachable(error: unknown): boolean {
   return (
-    error instanceof ApiError && ['timeout', 'no_connection', 'not_our_server'].includes(error.code)
+    error instanceof CallError &&
+    ['timeout', 'no_connection', 'not_our_server'].includes(error.code)
   );
 }
