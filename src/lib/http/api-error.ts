@@ -1,4 +1,4 @@
-/** A refusal, which `route` sends as `{ code, message }`. A 429 gives `retryAfterSeconds`. */
+/** A refusal, which `route` sends as `{ code, message }`. A 429 or 503 gives `retryAfterSeconds`. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,

@@ -1,3 +1,4 @@
 export { ApiError, SERVER_FAILED } from './api-error';
 export { readBody } from './read-body';
-export { refusal, route, type RouteHandler } from './route';
+export { refusal, route, type JsonParts, type RouteHandler } from './route';
+export { withUpload } from './uploads';
