@@ -9,23 +9,35 @@ const RECHECK_MS = 5000;
 /** Android calls a LAN without internet unreachable, so only `isConnected` counts. */
 const isConnected = (network: NetworkState): boolean => network.isConnected !== false;
 
+/** A state that cannot be read counts as connected, so that sending is at least tried. */
+const readNetwork = (): Promise<NetworkState> => getNetworkStateAsync().catch(() => ({}));
+
 export async function checkConnection(sync: SyncScheduler): Promise<void> {
-  const connected = await getNetworkStateAsync().then(isConnected, () => true);
+  const connected = isConnected(await readNetwork());
   if (connected !== sync.activity.getState().connected) sync.setLink({ connected });
 }
 
 /** Tells the scheduler about the network and the foreground until the returned function is called. */
 export function watchLink(sync: SyncScheduler): () => void {
-  const network = addNetworkStateListener((state) =>
-    sync.setLink({ connected: isConnected(state) }),
-  );
+  let known: string | undefined;
+  // Android repeats its state at each change of signal strength, which must not end a back-off.
+  const reportIfNew = (network: NetworkState): void => {
+    const current = [network.isConnected, network.type, network.isInternetReachable].join();
+    const connected = isConnected(network);
+    if (current === known && connected === sync.activity.getState().connected) return;
+    known = current;
+    sync.setLink({ connected });
+  };
+  const recheck = (): void => void readNetwork().then(reportIfNew);
+
+  const network = addNetworkStateListener(reportIfNew);
   const appState = AppState.addEventListener('change', (state) => {
     sync.setLink({ foreground: state === 'active' });
-    void checkConnection(sync);
+    recheck();
   });
-  const timer = setInterval(() => void checkConnection(sync), RECHECK_MS);
+  const timer = setInterval(recheck, RECHECK_MS);
   sync.setLink({ foreground: AppState.currentState !== 'background' });
-  void checkConnection(sync);
+  recheck();
   return () => {
     network.remove();
     appState.remove();
