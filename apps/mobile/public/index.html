@@ -22,10 +22,23 @@
       #root {
         display: flex;
       }
+      #loading {
+        margin: auto;
+        color: #5a5c63;
+        font:
+          15px system-ui,
+          sans-serif;
+        animation: wait 1s step-end;
+      }
+      @keyframes wait {
+        from {
+          visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>QR Attendance needs JavaScript. Turn it on for this site and reload.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="loading">Loading QR Attendance…</p></div>
   </body>
 </html>

@@ -22,6 +22,16 @@ export async function whenCachedForOffline(): Promise<void> {
   ]);
 }
 
+/** The worker takes charge of the page only once it has cached every file. */
+export function isCachedForOffline(): boolean {
+  return Boolean(workers?.controller);
+}
+
+export function onCachedForOffline(listener: () => void): () => void {
+  workers?.addEventListener('controllerchange', listener);
+  return () => workers?.removeEventListener('controllerchange', listener);
+}
+
 if (workers) {
   void refresh();
   window.addEventListener('online', refresh);
