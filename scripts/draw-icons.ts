@@ -28,6 +28,7 @@ interface Icon {
 const ICONS: Icon[] = [
   { file: 'assets/icon.png', pixels: 1024, scale: 0.58, ground: 'square' },
   { file: 'assets/icon-foreground.png', pixels: 1024, scale: 0.4, ground: 'none' },
+  { file: 'assets/splash.png', pixels: 512, scale: 0.6, ground: 'rounded' },
   { file: 'public/icons/favicon.png', pixels: 64, scale: 0.7, ground: 'rounded' },
   { file: 'public/icons/apple-touch.png', pixels: 180, scale: 0.58, ground: 'square' },
   { file: 'public/icons/192.png', pixels: 192, scale: 0.6, ground: 'rounded' },

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:3000';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -13,6 +15,7 @@ jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {
     AFTER_FIRST_UNLOCK: 'after-first-unlock',
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock-this-device-only',
     getItemAsync: jest.fn(async (key: string) => values.get(key) ?? null),
     setItemAsync: async (key: string, value: string) => void values.set(key, value),
     deleteItemAsync: async (key: string) => void values.delete(key),
