@@ -10,9 +10,10 @@ const [task, ...taskArguments] = process.argv.slice(2);
 Object.assign(process.env, {
   NEXT_TELEMETRY_DISABLED: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_OFFLINE: '1',
   CHECKPOINT_DISABLE: '1',
 });
+// Expo Go on an iPhone opens only a dev server that is signed in to the same Expo account.
+if (task !== 'phone') process.env.EXPO_OFFLINE = '1';
 
 function node(nodeArguments, stdout = 'inherit') {
   const { status } = spawnSync(process.execPath, nodeArguments, {

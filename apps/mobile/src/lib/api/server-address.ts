@@ -1,9 +1,6 @@
-import Constants from 'expo-constants';
-
-/** A release build is told the address; under `npm run phone` the API is beside the dev server. */
+/** A release build is told the address, and `npm run phone` tells a development build. */
 export function serverAddress(): string {
-  if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
-  const devServer = Constants.expoConfig?.hostUri;
-  if (!devServer) throw new Error('This app was built without EXPO_PUBLIC_API_URL');
-  return `http://${new URL(`http://${devServer}`).hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
+  const address = process.env.EXPO_PUBLIC_API_URL;
+  if (!address) throw new Error('This app was built without EXPO_PUBLIC_API_URL');
+  return address;
 }
