@@ -10,6 +10,7 @@ model User {
   ledger        Ledger?
   logins        Login[]
   credentials   Credential[]
+  addressChange AddressChange?
 }
 
 enum Plan {
@@ -59,7 +60,22 @@ model MailCode {
   @@index([expiresAt])
 }
 
-/// One use of a limit. `subject` is the keyed hash of an e-mail or network address.
+/// The address that an account has asked to move to. Its code is a MailCode.
+model AddressChange {
+  userId    String   @id
+  email     String
+  expiresAt DateTime
+  user      User     @relation(fields: [userId], references: [id], onDelete: Cascade)
+
+  @@index([expiresAt])
+}
+
+/// The random id of an erased account, by which its devices and a restore learn of the deletion.
+model DeletedAccount {
+  id String @id
+}
+
+/// One use of a limit. `subject` is the keyed hash of an account's id, or of an e-mail or network address.
 model Attempt {
   id        String   @id @default(uuid())
   subject   String

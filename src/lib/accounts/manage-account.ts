@@ -43,6 +43,7 @@ export async function deleteAccount({ id, email }: User, password: string): Prom
     // A sync locks the ledger before the rooms. The other order could deadlock with it.
     await tx.$executeRaw`SELECT FROM "Ledger" WHERE "ownerId" = ${id} FOR UPDATE`;
     await tx.user.deleteMany({ where: { id } });
+    await tx.deletedAccount.createMany({ data: { id }, skipDuplicates: true });
     await forgetCodes(tx, email);
     await forgetAttempts(tx, email);
   });
