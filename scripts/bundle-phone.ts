@@ -1,7 +1,9 @@
-// The iOS and Android JavaScript bundles, which fail on an import that only a browser has.
+// The iOS and Android bundles, which fail on an import that only a browser has, compiled to
+// Hermes bytecode, which fails on syntax that a phone cannot run.
 import { APP, runMain, runTool } from './lib/tools';
 
-// Hermes's compiler is not shipped for Linux on Arm, and an app's own build runs it anyway.
-const FLAGS = ['--platform', 'ios', '--platform', 'android', '--no-bytecode'];
+const flags = ['--platform', 'ios', '--platform', 'android'];
+// hermes-compiler has no build for Linux on Arm.
+if (process.platform === 'linux' && process.arch !== 'x64') flags.push('--no-bytecode');
 
-runMain(() => runTool('expo', ['export', ...FLAGS], { cwd: APP, env: { NODE_ENV: 'production' } }));
+runMain(() => runTool('expo', ['export', ...flags], { cwd: APP, env: { NODE_ENV: 'production' } }));
