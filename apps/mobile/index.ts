@@ -1,4 +1,4 @@
 import './src/lib/without-eval';
 import './src/lib/offline-cache';
-import './src/lib/sync/background-sync';
+import './src/lib/background-sync';
 import 'expo-router/entry';

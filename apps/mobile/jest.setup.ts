@@ -15,9 +15,9 @@ jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {
     AFTER_FIRST_UNLOCK: 'after-first-unlock',
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock-this-device-only',
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
     getItemAsync: jest.fn(async (key: string) => values.get(key) ?? null),
-    setItemAsync: async (key: string, value: string) => void values.set(key, value),
+    setItemAsync: jest.fn(async (key: string, value: string) => void values.set(key, value)),
     deleteItemAsync: async (key: string) => void values.delete(key),
   };
 });

@@ -10,7 +10,7 @@ import { defineTask } from 'expo-task-manager';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { accountState, enterAccount, leaveAccount } from '@/lib/account/account-state';
-import '@/lib/sync/background-sync';
+import '@/lib/background-sync';
 
 const mockPhone = {
   granted: true,

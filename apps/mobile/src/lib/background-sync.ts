@@ -1,8 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
-import { accountState, restoreAccount } from '../account/account-state';
-import { checkConnection } from './link-watch';
+import { accountState, restoreAccount } from './account/account-state';
+import { checkConnection } from './sync/link-watch';
 
 const TASK = 'send-attendance';
 
