@@ -1,4 +1,4 @@
-import { openDB, type IDBPObjectStore } from 'idb';
+import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 
 import type { DeviceStorage, StorageAccess } from './storage-contract';
 
@@ -25,14 +25,54 @@ function accessTo(values: Values, scope: string): StorageAccess {
   };
 }
 
-let connection: ReturnType<typeof openDB> | undefined;
+// How a connection fails once Safari has dropped it, which it may do without any event.
+const CONNECTION_LOST = ['InvalidStateError', 'UnknownError'];
 
-function connect(): ReturnType<typeof openDB> {
-  return (connection ??= openDB('qr-attendance', 1, {
+let connection: Promise<IDBPDatabase> | undefined;
+const underWay = new Set<Values['transaction']>();
+let pageShown = Promise.resolve();
+
+function disconnect(): void {
+  connection?.then((database) => database.close()).catch(() => {});
+  connection = undefined;
+}
+
+// WebKit freezes a page that is left with its transaction's lock held, and the next page then waits
+// for ever. Nothing that is aborted here has been reported as saved.
+window.addEventListener('pagehide', () => {
+  pageShown = new Promise((resolve) =>
+    window.addEventListener('pageshow', () => resolve(), { once: true }),
+  );
+  for (const transaction of underWay) {
+    try {
+      transaction.abort();
+    } catch {
+      // It is already committing, and needs no more of this page.
+    }
+  }
+  disconnect();
+});
+
+async function transact<T>(
+  work: (values: Values) => Promise<T>,
+  durability: IDBTransactionDurability,
+): Promise<T> {
+  await pageShown;
+  const opening = (connection ??= openDB('qr-attendance', 1, {
     upgrade: (database) => database.createObjectStore(VALUES),
-    // Safari drops the connection of a page that was in the background for long.
-    terminated: () => (connection = undefined),
   }));
+  let transaction: Values['transaction'] | undefined;
+  try {
+    transaction = (await opening).transaction(VALUES, 'readwrite', { durability });
+    underWay.add(transaction);
+    const [result] = await Promise.all([work(transaction.store), transaction.done]);
+    return result;
+  } catch (error) {
+    if (connection === opening) disconnect();
+    throw error;
+  } finally {
+    if (transaction) underWay.delete(transaction);
+  }
 }
 
 /** IndexedDB, since AsyncStorage in a browser is full at 5 MB. Its transactions keep tabs apart. */
@@ -40,14 +80,15 @@ export function openDeviceStorage(userId: string): DeviceStorage {
   void navigator.storage?.persist();
   const channel = new BroadcastChannel(`qr-attendance/${userId}`);
   return {
-    async exclusive(work, options) {
-      const durability = options?.flush ? 'strict' : 'relaxed';
-      const transaction = (await connect()).transaction(VALUES, 'readwrite', { durability });
-      const [result] = await Promise.all([
-        work(accessTo(transaction.store, `${userId}/`)),
-        transaction.done,
-      ]);
-      return result;
+    exclusive(work, options) {
+      const attempt = (): ReturnType<typeof work> =>
+        transact(
+          (values) => work(accessTo(values, `${userId}/`)),
+          options?.flush ? 'strict' : 'relaxed',
+        );
+      return attempt().catch((error: Error) =>
+        CONNECTION_LOST.includes(error.name) ? attempt() : Promise.reject(error),
+      );
     },
     tabs: {
       announce: () => channel.postMessage(null),
