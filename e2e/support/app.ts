@@ -50,7 +50,10 @@ export function confirm(page: Page, answer: string) {
 
 /** From Rooms. */
 export function openRoom(page: Page, name = 'Choir') {
-  return page.getByRole('main').getByRole('button', { name }).click();
+  return page
+    .getByRole('main')
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .click();
 }
 
 /** From Rooms. */

@@ -6,18 +6,18 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { OpeningPage } from '@/components/launch/opening-page';
 import { screenOptions } from '@/components/shell/screen-options';
 import { Button } from '@/components/ui/button';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { Page } from '@/components/ui/page';
 import { MessagePanel } from '@/components/ui/panel';
-import { ToastHost } from '@/components/ui/toast';
 import { color } from '@/constants/theme';
 import { accountState, restoreAccount } from '@/lib/account/account-state';
 
-function Screens(): ReactElement | null {
+function Screens(): ReactElement {
   const { restored, credentials, failure } = useStore(accountState);
-  if (!restored) return null;
+  if (!restored) return <OpeningPage />;
   if (failure && !credentials) {
     return (
       <Page narrow title="QR Attendance">
@@ -46,7 +46,6 @@ export default function RootLayout(): ReactElement {
     <SafeAreaView style={styles.root}>
       <StatusBar style="dark" />
       <Screens />
-      <ToastHost />
       <ConfirmHost />
     </SafeAreaView>
   );

@@ -42,6 +42,7 @@ export const opacity = { pressed: 0.72, disabled: 0.45 } as const;
 
 export const font = {
   counter: { fontSize: 40, lineHeight: 46, fontWeight: '800', letterSpacing: -1 },
+  result: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
   title: { fontSize: 26, lineHeight: 33, fontWeight: '800', letterSpacing: -0.5 },
   heading: { fontSize: 18, lineHeight: 25, fontWeight: '700', letterSpacing: -0.3 },
   body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },

@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OfflineReadyNotice } from '@/components/launch/offline-ready-notice';
 import { RoomRow } from '@/components/rooms/room-row';
 import { useCanAddRoom } from '@/components/rooms/use-can-add-room';
 import { SyncBanners } from '@/components/sync/sync-banners';
@@ -57,19 +58,22 @@ export default function RoomsScreen(): ReactElement {
         )
       }
       after={
-        <View style={[styles.adding, wide && styles.addingWide]}>
-          <Button
-            label="New room"
-            icon={Plus}
-            disabled={!canAdd}
-            onPress={() => router.push('/new-room')}
-          />
-          {!canAdd && (
-            <AppText kind="caption" ink="grey" style={styles.note}>
-              {ROOM_LIMIT_MESSAGE}
-            </AppText>
-          )}
-        </View>
+        <>
+          <View style={[styles.adding, wide && styles.addingWide]}>
+            <Button
+              label="New room"
+              icon={Plus}
+              disabled={!canAdd}
+              onPress={() => router.push('/new-room')}
+            />
+            {!canAdd && (
+              <AppText kind="caption" ink="grey" style={styles.note}>
+                {ROOM_LIMIT_MESSAGE}
+              </AppText>
+            )}
+          </View>
+          <OfflineReadyNotice />
+        </>
       }
     >
       <SyncBanners />

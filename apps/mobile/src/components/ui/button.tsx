@@ -14,7 +14,7 @@ const LOOKS = {
   bare: { wash: 'transparent', ink: tint.blue.ink },
 };
 
-type Props = Omit<TapProps, 'children'> & {
+export type ButtonProps = Omit<TapProps, 'children'> & {
   label: string;
   look?: keyof typeof LOOKS;
   icon?: LucideIcon;
@@ -32,7 +32,7 @@ export function Button({
   disabled,
   style,
   ...props
-}: Props): ReactElement {
+}: ButtonProps): ReactElement {
   const { wash, ink } = LOOKS[look];
   return (
     <Tap

@@ -1,65 +1,66 @@
-import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { create } from 'zustand';
 
-import { color, space } from '@/constants/theme';
+import { Dialog, type DialogButton } from './dialog';
 
-import { AppText, Heading } from './app-text';
-import { Button } from './button';
-import { Panel } from './panel';
+type Wording = { title: string; message?: string; content?: ReactNode };
+type Choice<Value> = Pick<DialogButton, 'label' | 'look'> & { value: Value };
+type Asked = Wording & { buttons: DialogButton[]; dismiss: () => void };
 
-type Question = { title: string; message: string; yes: string; no?: string; destructive?: boolean };
+const useQuestion = create<{ asked: Asked | null }>(() => ({ asked: null }));
 
-const useQuestion = create<{ asked: (Question & { answer: (agreed: boolean) => void }) | null }>(
-  () => ({ asked: null }),
-);
-
-/** Our own dialog, since `Alert.alert` does nothing in a browser. */
-export function askToConfirm(question: Question): Promise<boolean> {
+/** Gives the chosen value, or null if the dialog was dismissed or another took its place. */
+export function askToChoose<const Value>({
+  choices,
+  ...wording
+}: Wording & { choices: Choice<Value>[] }): Promise<Value | null> {
   return new Promise((resolve) => {
-    useQuestion.getState().asked?.answer(false);
-    function answer(agreed: boolean): void {
+    useQuestion.getState().asked?.dismiss();
+    function answer(value: Value | null): void {
       useQuestion.setState({ asked: null });
-      resolve(agreed);
+      resolve(value);
     }
-    useQuestion.setState({ asked: { ...question, answer } });
+    const buttons = choices.map(({ value, ...button }) => ({
+      ...button,
+      onPress: () => answer(value),
+    }));
+    useQuestion.setState({ asked: { ...wording, buttons, dismiss: () => answer(null) } });
   });
+}
+
+type Question = Wording & {
+  yes: string;
+  no?: string;
+  destructive?: boolean;
+  /** Which button is the solid one. */
+  lead?: 'yes' | 'no';
+};
+
+export async function askToConfirm({
+  yes,
+  no = 'Cancel',
+  destructive,
+  lead = 'yes',
+  ...wording
+}: Question): Promise<boolean> {
+  const yesLook = lead === 'yes' ? 'solid' : 'soft';
+  const answer = await askToChoose({
+    ...wording,
+    choices: [
+      { value: false, label: no, look: lead === 'no' ? 'solid' : 'soft' },
+      { value: true, label: yes, look: destructive ? 'danger' : yesLook },
+    ],
+  });
+  return answer === true;
 }
 
 export function ConfirmHost(): ReactElement | null {
   const asked = useQuestion((state) => state.asked);
   if (!asked) return null;
-  const { title, message, yes, no = 'Cancel', destructive, answer } = asked;
+  const { content, dismiss, ...dialog } = asked;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
-        <Panel style={styles.dialog}>
-          <Heading>{title}</Heading>
-          <AppText ink="grey">{message}</AppText>
-          <View style={styles.buttons}>
-            <Button look="soft" label={no} onPress={() => answer(false)} style={styles.button} />
-            <Button
-              look={destructive ? 'danger' : 'solid'}
-              label={yes}
-              onPress={() => answer(true)}
-              style={styles.button}
-            />
-          </View>
-        </Panel>
-      </View>
-    </Modal>
+    <Dialog {...dialog} onDismiss={dismiss}>
+      {content}
+    </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  scrim: {
-    alignItems: 'center',
-    backgroundColor: color.scrim,
-    flex: 1,
-    justifyContent: 'center',
-    padding: space.xl,
-  },
-  dialog: { maxWidth: 420, padding: space.xl, width: '100%' },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
-});

@@ -1,35 +1,78 @@
-import { dayField } from '@qr-attendance/rules';
-import { useState, type CSSProperties, type ReactElement } from 'react';
+import { dayField, longDay } from '@qr-attendance/rules';
+import { useState, type ComponentProps, type CSSProperties, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { inputSurface } from '@/constants/theme';
+import { color, corner, inputSurface, space } from '@/constants/theme';
 
-import type { DayPickerProps } from './day-picker-props';
+import { AppText } from './app-text';
+import { DayFace, type DayChipProps, type DayPickerProps } from './day-face';
 
-export function DayPicker({ label, value, onChange, min, max }: DayPickerProps): ReactElement {
-  // A date passes through empty and impossible values while it is being typed.
+type DayInput = { input: ComponentProps<'input'>; refusal: ReactElement | null };
+
+/** A date passes through empty and impossible values while it is typed. Only a good one goes on. */
+function useDayInput({ label, value, onChange, min, max }: DayPickerProps): DayInput {
   const [draft, setDraft] = useState<string | null>(null);
-  function change(day: string): void {
-    const allowed = dayField.safeParse(day).success && day >= (min ?? day) && day <= (max ?? day);
-    setDraft(allowed ? null : day);
-    if (allowed) onChange(day);
+  function faultOf(day: string): string | null {
+    if (!dayField.safeParse(day).success) return 'Enter a whole date';
+    if (max && day > max) return `Choose ${longDay(max)} or earlier`;
+    return min && day < min ? `Choose ${longDay(min)} or later` : null;
   }
+  const fault = draft === null ? null : faultOf(draft);
+  return {
+    input: {
+      type: 'date',
+      required: true,
+      'aria-label': label,
+      'aria-invalid': fault !== null,
+      value: draft ?? value,
+      min,
+      max,
+      onChange({ target: { value: day } }) {
+        setDraft(faultOf(day) ? day : null);
+        if (!faultOf(day)) onChange(day);
+      },
+      onBlur: () => setDraft(null),
+    },
+    refusal: fault ? (
+      <AppText kind="caption" ink="red" role="alert">
+        {fault}
+      </AppText>
+    ) : null,
+  };
+}
+
+/** The browser's own field lies unseen over the words, which are always those of `value`. */
+export function DayChip(props: DayChipProps): ReactElement {
+  const { input, refusal } = useDayInput(props);
+  const [ringed, setRinged] = useState(false);
   return (
-    <input
-      type="date"
-      required
-      aria-label={label}
-      value={draft ?? value}
-      min={min}
-      max={max}
-      onChange={(event) => change(event.target.value)}
-      onBlur={() => setDraft(null)}
-      style={inputStyle}
-    />
+    <View style={styles.chip}>
+      <View style={ringed && styles.ring} onBlur={() => setRinged(false)}>
+        <DayFace {...props} />
+        <input
+          {...input}
+          onClick={({ currentTarget }) => currentTarget.showPicker()}
+          onKeyUp={() => setRinged(true)}
+          style={unseen}
+        />
+      </View>
+      {refusal}
+    </View>
+  );
+}
+
+export function DayPicker(props: DayPickerProps): ReactElement {
+  const { input, refusal } = useDayInput(props);
+  return (
+    <>
+      <input {...input} style={field} />
+      {refusal}
+    </>
   );
 }
 
 const { paddingHorizontal, ...surface } = inputSurface;
-const inputStyle: CSSProperties = {
+const field: CSSProperties = {
   ...surface,
   borderStyle: 'solid',
   boxSizing: 'border-box',
@@ -37,3 +80,17 @@ const inputStyle: CSSProperties = {
   minWidth: 0,
   paddingInline: paddingHorizontal,
 };
+const unseen: CSSProperties = {
+  ...field,
+  cursor: 'pointer',
+  height: '100%',
+  minHeight: 0,
+  opacity: 0,
+  position: 'absolute',
+  width: '100%',
+};
+
+const styles = StyleSheet.create({
+  chip: { alignItems: 'flex-start', gap: space.xs },
+  ring: { borderRadius: corner.round, boxShadow: `0 0 0 2px ${color.text}` },
+});

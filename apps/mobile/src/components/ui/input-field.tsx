@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactElement } from 'react';
 import { Controller, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { color, inputSurface, space, tint } from '@/constants/theme';
+import { color, inputSurface, size, space, tint } from '@/constants/theme';
 
+import { IconButton } from './button';
 import { Labelled } from './labelled';
 
 type Props<Input extends FieldValues, Output> = TextInputProps & {
@@ -13,36 +16,51 @@ type Props<Input extends FieldValues, Output> = TextInputProps & {
   hint?: string;
 };
 
+/** With `secureTextEntry` it has a button that reveals the password. */
 export function InputField<Input extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
   style,
+  secureTextEntry,
   ...props
 }: Props<Input, Output>): ReactElement {
+  const [revealed, setRevealed] = useState(false);
   return (
     <Controller
       control={control}
       name={name}
       render={({ field, fieldState: { error } }) => (
         <Labelled label={label} hint={hint} error={error?.message}>
-          <TextInput
-            ref={field.ref}
-            aria-label={label}
-            aria-invalid={Boolean(error)}
-            placeholderTextColor={color.quietText}
-            value={field.value ?? ''}
-            onChangeText={field.onChange}
-            onBlur={field.onBlur}
-            style={[
-              styles.input,
-              props.multiline && styles.multiline,
-              error && styles.invalid,
-              style,
-            ]}
-            {...props}
-          />
+          <View style={styles.box}>
+            <TextInput
+              secureTextEntry={secureTextEntry && !revealed}
+              ref={field.ref}
+              aria-label={label}
+              aria-invalid={Boolean(error)}
+              placeholderTextColor={color.quietText}
+              value={field.value ?? ''}
+              onChangeText={field.onChange}
+              onBlur={field.onBlur}
+              style={[
+                styles.input,
+                props.multiline && styles.multiline,
+                secureTextEntry && styles.besideEye,
+                error && styles.invalid,
+                style,
+              ]}
+              {...props}
+            />
+            {secureTextEntry && (
+              <IconButton
+                label={revealed ? 'Hide password' : 'Show password'}
+                icon={revealed ? EyeOff : Eye}
+                onPress={() => setRevealed(!revealed)}
+                style={styles.eye}
+              />
+            )}
+          </View>
         </Labelled>
       )}
     />
@@ -50,7 +68,10 @@ export function InputField<Input extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
   input: inputSurface,
+  besideEye: { paddingRight: size.input },
+  eye: { borderWidth: 0, position: 'absolute', right: 2 },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
   invalid: { borderColor: tint.red.ink },
 });

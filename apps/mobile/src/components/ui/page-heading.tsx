@@ -34,7 +34,8 @@ export function PageHeading({
   backTo,
   closeTo,
   aside,
-}: HeadingProps): ReactElement {
+  oneLine,
+}: HeadingProps & { oneLine?: boolean }): ReactElement {
   return (
     <View style={styles.heading}>
       {backTo && (
@@ -46,7 +47,7 @@ export function PageHeading({
             {overline}
           </AppText>
         ) : null}
-        <AppText kind="title" role="heading" aria-level={1}>
+        <AppText kind="title" role="heading" aria-level={1} numberOfLines={oneLine ? 1 : undefined}>
           {title}
         </AppText>
         {subtitle ? <AppText ink="grey">{subtitle}</AppText> : null}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { Children, useState, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -13,7 +13,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, corner, size, space } from '@/constants/theme';
 
+import { useMomentAgo } from './moment';
 import { PageHeading, type HeadingProps } from './page-heading';
+import { ColumnHeadings, type Columns } from './row';
+import { ToastDock } from './toast';
 import { useWide } from './use-wide';
 
 export type PageProps = HeadingProps & {
@@ -48,19 +51,14 @@ function Frame({
 }: Pick<PageProps, 'narrow' | 'footer' | 'children'>): ReactElement {
   const wide = useWide();
   const { top } = useSafeAreaInsets();
+  const column = [styles.content, wide && styles.roomy, narrow && styles.narrow];
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.frame}>
       {children}
+      <ToastDock style={column} />
       {footer ? (
         <View style={styles.foot}>
-          <View
-            style={[
-              styles.content,
-              wide && styles.roomy,
-              narrow && styles.narrow,
-              styles.footInset,
-            ]}
-          >
+          <View style={[column, styles.footInset]}>
             <View style={[styles.buttons, wide && !narrow && styles.atRight]}>{footer}</View>
           </View>
         </View>
@@ -88,6 +86,10 @@ type ListPageProps<Item> = PageProps & {
   items: readonly Item[];
   keyOf: (item: Item, index: number) => string;
   renderRow: (item: Item, index: number) => ReactElement;
+  /** Stays above the rows as they scroll, under a heading of one line. */
+  pinned?: ReactNode;
+  /** Headings over the rows, where a wide screen makes them a table. */
+  columns?: Columns;
   /** Shown in place of the card of rows when there are none. */
   empty?: ReactElement;
   /** Below the rows. */
@@ -99,15 +101,37 @@ export function ListPage<Item>({
   items,
   keyOf,
   renderRow,
+  pinned,
+  columns,
   empty,
   after,
   ...page
 }: ListPageProps<Item>): ReactElement {
   const scrolling = useScrolling(page);
+  const headed = useWide() && columns && items.length > 0;
+  const hasChildren = Children.toArray(page.children).length > 0;
+  const [rowsTop, setRowsTop] = useState(0);
+  const earlierTop = useMomentAgo(rowsTop);
+  const earlierItems = useMomentAgo(items);
+  /** A row that has just taken another's place is not what a finger was aimed at. */
+  function hasJustMoved(item: Item, index: number): boolean {
+    if (earlierTop > 0 && earlierTop !== rowsTop) return true;
+    return index < earlierItems.length && keyOf(earlierItems[index], index) !== keyOf(item, index);
+  }
   return (
     <Frame narrow={page.narrow} footer={page.footer}>
+      {pinned ? (
+        <View style={[scrolling.contentContainerStyle, styles.pinned]}>
+          <PageHeading {...page} oneLine />
+          {pinned}
+        </View>
+      ) : null}
       <FlatList
         {...scrolling}
+        contentContainerStyle={[
+          scrolling.contentContainerStyle,
+          Boolean(pinned) && styles.underPinned,
+        ]}
         data={items}
         keyExtractor={keyOf}
         initialNumToRender={16}
@@ -115,10 +139,27 @@ export function ListPage<Item>({
         // Clipping would stop a camera, or drop a focused field, that has scrolled out of view.
         removeClippedSubviews={false}
         ListHeaderComponent={
-          <View style={[styles.stack, styles.aboveRows]}>
-            <PageHeading {...page} />
-            {page.children}
-          </View>
+          <>
+            <View
+              style={
+                pinned
+                  ? [styles.tight, hasChildren && styles.justAboveRows]
+                  : [styles.stack, styles.aboveRows]
+              }
+              // A screen that lies under another has no height.
+              onLayout={({ nativeEvent: { layout } }) =>
+                layout.height > 0 && setRowsTop(Math.round(layout.height))
+              }
+            >
+              {!pinned && <PageHeading {...page} />}
+              {page.children}
+            </View>
+            {headed && (
+              <View style={[styles.cell, styles.firstCell]}>
+                <ColumnHeadings columns={columns} />
+              </View>
+            )}
+          </>
         }
         ListEmptyComponent={empty}
         ListFooterComponent={
@@ -128,11 +169,12 @@ export function ListPage<Item>({
           <View
             style={[
               styles.cell,
-              index === 0 && styles.firstCell,
+              index === 0 && !headed && styles.firstCell,
               index === items.length - 1 && styles.lastCell,
+              hasJustMoved(item, index) && styles.untouchable,
             ]}
           >
-            {index > 0 && <View style={styles.divider} />}
+            {(index > 0 || headed) && <View style={styles.divider} />}
             {renderRow(item, index)}
           </View>
         )}
@@ -148,6 +190,10 @@ const styles = StyleSheet.create({
   narrow: { maxWidth: size.formWidth },
   stack: { gap: space.lg },
   aboveRows: { marginBottom: space.lg },
+  pinned: { gap: space.sm, paddingVertical: space.sm },
+  underPinned: { paddingTop: 0 },
+  tight: { gap: space.sm },
+  justAboveRows: { marginBottom: space.sm },
   belowRows: { marginTop: space.lg },
   foot: { backgroundColor: color.card, borderColor: color.hairline, borderTopWidth: 1 },
   footInset: { paddingVertical: space.md },
@@ -169,6 +215,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: corner.card,
     borderBottomWidth: 1,
   },
+  untouchable: { pointerEvents: 'none' },
   divider: {
     backgroundColor: color.hairline,
     height: StyleSheet.hairlineWidth,

@@ -9,7 +9,7 @@ import { Tap } from './tap';
 type Props<Value> = {
   /** Names the group for a screen reader. */
   label: string;
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: string; count?: number }[];
   value: Value;
   onChange: (value: Value) => void;
 };
@@ -33,7 +33,7 @@ export function Pills<Value extends string | number | null>({
             style={[styles.pill, chosen && styles.chosen]}
           >
             <AppText kind="label" ink={chosen ? 'onDark' : 'grey'} numberOfLines={1}>
-              {option.label}
+              {option.count === undefined ? option.label : `${option.label} ${option.count}`}
             </AppText>
           </Tap>
         );
@@ -45,6 +45,7 @@ export function Pills<Value extends string | number | null>({
 const styles = StyleSheet.create({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   pill: {
+    alignItems: 'center',
     backgroundColor: color.card,
     borderColor: color.hairline,
     borderRadius: corner.round,
@@ -52,7 +53,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: size.touch,
-    paddingHorizontal: space.lg,
+    minWidth: size.touch,
+    paddingHorizontal: space.md,
   },
   chosen: { backgroundColor: color.dark, borderColor: color.dark },
 });

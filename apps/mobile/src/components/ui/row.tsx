@@ -65,6 +65,30 @@ export function Row({
   );
 }
 
+/** The headings of the title's column, the caption's and the one at the right. */
+export type Columns = [title: string, caption?: string, end?: string];
+
+export function ColumnHeadings({ columns }: { columns: Columns }): ReactElement {
+  const [title, caption, end] = columns;
+  return (
+    <View style={[styles.row, styles.tableRow]}>
+      <View style={styles.tableInitial} />
+      <View style={[styles.words, styles.columns]}>
+        {[title, caption].map((heading, place) => (
+          <AppText key={place} kind="label" ink="grey" style={styles.column}>
+            {heading}
+          </AppText>
+        ))}
+      </View>
+      <View style={[styles.end, styles.tableEnd]}>
+        <AppText kind="label" ink="grey">
+          {end}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
@@ -89,5 +113,5 @@ const styles = StyleSheet.create({
   columns: { alignItems: 'center', flexDirection: 'row', gap: space.lg },
   column: { flex: 1 },
   end: { alignItems: 'center', flexDirection: 'row', gap: space.sm, justifyContent: 'flex-end' },
-  tableEnd: { minWidth: 120 },
+  tableEnd: { minWidth: 140 },
 });

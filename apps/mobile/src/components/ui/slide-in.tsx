@@ -3,7 +3,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import type { SlideInProps } from './slide-in-props';
 
-/** Drops its content into place as it mounts. */
+/** Slides its content into place as it mounts. */
 export function SlideIn({ distance, duration, children }: SlideInProps): ReactElement {
   const entering = FadeInUp.duration(duration).withInitialValues({
     opacity: 1,

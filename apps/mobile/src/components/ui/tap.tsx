@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactElement } from 'react';
+import { useId, type KeyboardEvent, type ReactElement } from 'react';
 import {
   Platform,
   Pressable,
@@ -10,13 +10,16 @@ import {
 
 import { opacity } from '@/constants/theme';
 
+import { admitTap } from './double-tap';
+
 export type TapProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 };
 
-/** Anything that can be pressed: a button unless `role` says otherwise. */
+/** Anything that can be pressed: a button unless `role` says otherwise. A double tap is one press. */
 export function Tap({ style, role = 'button', onPress, ...props }: TapProps): ReactElement {
+  const control = { id: useId(), ticks: role === 'checkbox' };
   // In a browser, Pressable answers to Space only when it is a button.
   const spaceKey = Platform.OS === 'web' &&
     role !== 'button' && {
@@ -31,7 +34,7 @@ export function Tap({ style, role = 'button', onPress, ...props }: TapProps): Re
       {...props}
       {...spaceKey}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => admitTap(event, control) && onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );
