@@ -10,6 +10,8 @@ export const color = {
   brand: '#0066ff',
   onDark: '#ffffff',
   dark: '#171719',
+  /** The solid amber of a scan's result, under dark text. */
+  caution: '#ffb224',
   scrim: 'rgba(23, 23, 25, 0.56)',
 } as const;
 
