@@ -1,7 +1,7 @@
 import { expectAccessible } from './support/accessibility';
 import { counter, expect, openRoom, scanResult, test } from './support/app';
 import { showImages } from './support/camera';
-import type { SeededRoom } from './support/organizer';
+import { numberedNames, type SeededRoom } from './support/organizer';
 import { cardsOnPage, printedPdf, readPdf } from './support/pdf';
 
 const codesByName = ({ people }: SeededRoom) =>
@@ -22,6 +22,7 @@ test('13 cards print offline on 2 pages, and the camera reads each one', async (
   await openRoom(page, 'Judo');
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Print QR sheet' }).click();
+  await expect(page.getByText('1 inactive participant left out')).toBeVisible();
   await expectAccessible(page, 'print-all');
 
   const pdf = await printedPdf(page, 'Print 13 cards');
@@ -48,6 +49,43 @@ test('13 cards print offline on 2 pages, and the camera reads each one', async (
     await expect(counter(page)).toHaveText(`${index + 1}/13`);
     await expect(scanResult(page).getByText(names[index])).toBeVisible();
   }
+});
+
+test('twelve cards fit US Letter at the same size, and the app is back afterwards', async ({
+  page,
+  organizer,
+}) => {
+  await organizer.addRoom('Judo', numberedNames(24));
+  await organizer.signIn(page);
+  await openRoom(page, 'Judo');
+  await page.getByRole('button', { name: 'Print QR sheet' }).click();
+  const pdf = await printedPdf(page, 'Print 24 cards', 'Letter');
+  expect((await readPdf(pdf)).map(({ height }) => Math.round(height))).toEqual([279, 279]);
+  const cards = [...(await cardsOnPage(pdf, 1)), ...(await cardsOnPage(pdf, 2))];
+  expect(cards.map(({ widthMm }) => Math.round(widthMm))).toEqual(Array(24).fill(45));
+  await expect(page).toHaveTitle('QR cards, Judo');
+  await expect(page.locator('#printed')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Selected' }).click();
+  await expect(page).not.toHaveTitle('QR cards, Judo');
+  expect((await readPdf(await page.pdf()))[0].lines).toContain('Print QR sheet');
+});
+
+test.describe('in a phone’s browser', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a large room is printed in batches', async ({ page, organizer }) => {
+    const room = await organizer.addRoom('Judo', numberedNames(242));
+    await organizer.signIn(page);
+    await openRoom(page, 'Judo');
+    await page.getByRole('button', { name: 'Print QR sheet' }).click();
+    await expect(page.getByRole('button', { name: 'Print 240 cards' })).toBeEnabled();
+    await page.getByRole('button', { name: 'Next batch' }).click();
+    await expect(page.getByText('Cards 241–242 of 242')).toBeVisible();
+    await expectAccessible(page, 'print-batch');
+    const cards = await cardsOnPage(await printedPdf(page, 'Print 2 cards'), 1);
+    expect(cards.map(({ code }) => code)).toEqual(room.people.slice(240).map(({ card }) => card));
+  });
 });
 
 test('long names, markup and other scripts stay whole under their codes', async ({
@@ -102,7 +140,7 @@ test('selected cards and a reprint keep their codes', async ({ page, organizer }
   ]);
 
   await page.getByRole('button', { name: 'Close' }).click();
-  await expect(page.locator('iframe')).toHaveCount(0);
+  await expect(page.locator('#printed')).toHaveCount(0);
   await page.getByRole('button', { name: 'Mara Voigt' }).click();
   await page.getByRole('button', { name: 'Reprint card' }).click();
   expect(await printedCodes('Print 1 card')).toEqual([codes.get('Mara Voigt')]);

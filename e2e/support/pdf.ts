@@ -4,7 +4,9 @@ import { createRequire } from 'node:module';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { expect, type Page } from '@playwright/test';
 import { getDocumentProxy, renderPageAsImage } from 'unpdf';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { prepareZXingModule, readBarcodes, type ReadResult } from 'zxing-wasm/reader';
+
+import { CARD_MM } from '../../apps/mobile/src/lib/print/card-sheet';
 
 const MM_PER_POINT = 25.4 / 72;
 const PIXELS_PER_MM = 6;
@@ -14,22 +16,23 @@ export type PdfText = { text: string; left: number; right: number; y: number };
 export type PdfPage = { width: number; height: number; texts: PdfText[]; lines: string[] };
 
 /** Presses a button that opens the print dialog, and gives the PDF that the dialog would save. */
-export async function printedPdf(page: Page, button: string): Promise<Buffer> {
-  await page.evaluate(`{
-    let give;
-    window.printedHtml = new Promise((resolve) => (give = resolve));
-    document.addEventListener('load', ({ target }) => {
-      target.contentWindow.onbeforeprint = () => give(target.contentDocument.documentElement.outerHTML);
-    }, { capture: true, once: true });
-  }`);
+export async function printedPdf(page: Page, button: string, format = 'A4'): Promise<Buffer> {
+  await page.evaluate('window.printed = new Promise((give) => (window.print = give)), 0');
   await page.getByRole('button', { name: button }).click();
-  const html = await page.evaluate<string>('window.printedHtml');
+  await page.evaluate('window.printed');
   await expect(page.getByRole('progressbar')).toBeHidden();
-  const paper = await page.context().newPage();
-  await paper.setContent(`<!DOCTYPE html>${html}`);
-  const pdf = await paper.pdf({ preferCSSPageSize: true });
-  await paper.close();
-  return pdf;
+  return page.pdf({ format });
+}
+
+let decoderLoaded = false;
+
+export async function readCodes(image: Uint8Array | ImageData): Promise<ReadResult[]> {
+  if (!decoderLoaded) {
+    const wasm = createRequire(`${process.cwd()}/`).resolve('zxing-wasm/reader/zxing_reader.wasm');
+    prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(await readFile(wasm)).buffer } });
+    decoderLoaded = true;
+  }
+  return readBarcodes(image, { formats: ['QRCode'] });
 }
 
 function linesOf(texts: PdfText[]): string[] {
@@ -80,15 +83,13 @@ export type PrintedCard = {
 
 /** Rasterizes one page, counted from 1, and decodes its cards in reading order. */
 export async function cardsOnPage(pdf: Buffer, number: number): Promise<PrintedCard[]> {
-  const wasm = createRequire(`${process.cwd()}/`).resolve('zxing-wasm/reader/zxing_reader.wasm');
-  prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(await readFile(wasm)).buffer } });
   const { texts } = (await readPdf(pdf))[number - 1];
   const png = await renderPageAsImage(new Uint8Array(pdf), number, {
     scale: PIXELS_PER_MM * MM_PER_POINT,
     canvasImport: () => import('@napi-rs/canvas'),
   });
   const image = await loadImage(Buffer.from(png));
-  const codes = await readBarcodes(new Uint8Array(png), { formats: ['QRCode'] });
+  const codes = await readCodes(new Uint8Array(png));
   const place = ({ position: { topLeft } }: (typeof codes)[number]) =>
     Math.round(topLeft.y / 100) * 10_000 + topLeft.x;
   return codes
@@ -96,10 +97,16 @@ export async function cardsOnPage(pdf: Buffer, number: number): Promise<PrintedC
     .map(({ text: code, ecLevel: level, position: { topLeft, topRight } }) => {
       const [x, y] = [topLeft.x / PIXELS_PER_MM - 10.5, topLeft.y / PIXELS_PER_MM - 5];
       const label = texts
-        .filter((run) => run.left > x && run.right < x + 66 && run.y > y + 55 && run.y < y + 70.5)
+        .filter(
+          (run) =>
+            run.left > x &&
+            run.right < x + CARD_MM.width &&
+            run.y > y + 55 &&
+            run.y < y + CARD_MM.height,
+        )
         .map((run) => run.text.replaceAll(' ', ''))
         .join('');
-      const card = createCanvas(66 * PIXELS_PER_MM, 70.5 * PIXELS_PER_MM);
+      const card = createCanvas(CARD_MM.width * PIXELS_PER_MM, CARD_MM.height * PIXELS_PER_MM);
       card.getContext('2d').drawImage(image, -x * PIXELS_PER_MM, -y * PIXELS_PER_MM);
       const widthMm = (topRight.x - topLeft.x) / PIXELS_PER_MM;
       return { code, level, widthMm, label, picture: card.toDataURL('image/png') };

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -16,10 +16,12 @@ type Props = {
   /** Null while there is nothing to print. */
   build: ((progress: Progress) => Promise<PrintDocument>) | null;
   deliver: (built: PrintDocument) => Promise<void>;
+  /** Above the button. */
+  children?: ReactNode;
 };
 
 /** Builds a document with its progress in view, and gives up if the screen is left. */
-export function PdfButton({ build, deliver, ...button }: Props): ReactElement {
+export function PdfButton({ build, deliver, children, ...button }: Props): ReactElement {
   const [percent, setPercent] = useState<number | null>(null);
   const job = useRef<AbortController>(null);
   useEffect(
@@ -48,6 +50,7 @@ export function PdfButton({ build, deliver, ...button }: Props): ReactElement {
 
   return (
     <View style={styles.stack}>
+      {children}
       {percent !== null && (
         <View
           role="progressbar"

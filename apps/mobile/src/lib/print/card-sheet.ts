@@ -1,10 +1,11 @@
 import { cardText, compareByName, foldText, type Participant } from '@qr-attendance/rules';
-import { toString as drawQrCode } from 'qrcode';
 
+import { CODE_MM, drawCode } from './card-code';
 import {
   chunksOf,
   documentOf,
   drawPages,
+  PAGE_MM,
   userText,
   type PrintDocument,
   type Progress,
@@ -13,26 +14,28 @@ import { lineCount, MM_PER_POINT } from './text-fit';
 
 export const CARDS_PER_PAGE = 12;
 
-// A card's text makes a symbol of 37 modules, and a scanner needs 4 blank ones on each side.
-const QUIET_MODULES = 4;
-const CODE_MM = (45 * (37 + 2 * QUIET_MODULES)) / 37;
+/** A phone lays a document out on its main thread, and 5,000 cards are 13 MB of HTML. */
+export const CARDS_PER_PHONE_BATCH = 20 * CARDS_PER_PAGE;
 
-const CARD_MM = { width: 66, height: 70.5 };
+const MARGIN_MM = 6;
+export const CARD_MM = { width: 66, height: (PAGE_MM.portrait.height - MARGIN_MM) / 4 };
 const TEXT_MM = { width: 63, height: CARD_MM.height - CODE_MM - 0.5 };
 const LINE_HEIGHT = 1.15;
 
-// Android draws nothing smaller than 6 pt.
-const NAME_POINTS = [13, 11, 9, 8, 7, 6];
+// Android sets no type smaller than 6 pt, so the smallest labels are set in it and scaled down.
+const MIN_POINTS = 6;
+const NAME_POINTS = [13, 11, 9, 8, 7, 6, 5, 4.5];
 
 const CSS = `
-section { padding: 6.5mm 6mm 0 }
+section { padding: ${MARGIN_MM}mm ${MARGIN_MM}mm 0 }
 .row { display: flex; page-break-inside: avoid }
 .card { width: ${CARD_MM.width}mm; height: ${CARD_MM.height}mm; overflow: hidden; text-align: center;
   line-height: ${LINE_HEIGHT}; border: dashed #999; border-width: 0 1px 1px 0 }
 .card:first-child { border-left-width: 1px }
 .row:first-child .card { border-top-width: 1px }
 svg { display: block; width: ${CODE_MM.toFixed(2)}mm; height: ${CODE_MM.toFixed(2)}mm; margin: 0 auto }
-b, p { display: block; width: ${TEXT_MM.width}mm; margin: 0 auto }
+.label { width: ${TEXT_MM.width}mm; height: 0; margin-left: ${(CARD_MM.width - TEXT_MM.width) / 2}mm; transform-origin: 0 0 }
+b { display: block }
 .short { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }`;
 
 export type CardSheet = {
@@ -48,13 +51,16 @@ function heightOf(text: string, points: number): number {
 
 /** The largest type that fits. Only when the smallest does not is the caption cut to one line. */
 function labelHtml(name: string, captionParts: string[]): string {
-  const captionPoints = (namePoints: number): number => Math.max(6, Math.min(8, namePoints - 2));
+  const captionPoints = (namePoints: number): number =>
+    Math.min(namePoints, Math.max(MIN_POINTS, Math.min(8, namePoints - 2)));
   const caption = captionParts.join(' · ');
   const fitting = NAME_POINTS.find(
     (points) => heightOf(name, points) + heightOf(caption, captionPoints(points)) <= TEXT_MM.height,
   );
-  const points = fitting ?? 6;
-  return `<b style="font-size:${points}pt">${userText(name)}</b><p class="${fitting ? '' : 'short'}" style="font-size:${captionPoints(points)}pt">${captionParts.map(userText).join(' · ')}</p>`;
+  const points = fitting ?? Math.min(...NAME_POINTS);
+  const scale = Math.min(1, points / MIN_POINTS);
+  const scaled = scale < 1 ? `width:${TEXT_MM.width / scale}mm;transform:scale(${scale})` : '';
+  return `<div class="label" style="${scaled}"><b style="font-size:${points / scale}pt">${userText(name)}</b><p class="${fitting ? '' : 'short'}" style="font-size:${captionPoints(points) / scale}pt">${captionParts.map(userText).join(' · ')}</p></div>`;
 }
 
 function sharedNames(members: Participant[]): Set<string> {
@@ -70,13 +76,7 @@ export async function buildCardSheet(
   const namesakes = sharedNames(members);
 
   async function cardHtml(person: Participant): Promise<string> {
-    // As bytes, every card gets a symbol of the same size.
-    const data = new TextEncoder().encode(cardText(person));
-    const code = await drawQrCode([{ mode: 'byte', data }], {
-      type: 'svg',
-      errorCorrectionLevel: 'M',
-      margin: QUIET_MODULES,
-    });
+    const code = await drawCode(cardText(person));
     const id = namesakes.has(foldText(person.name)) && person.externalId;
     return `<div class="card">${code}${labelHtml(person.name, id ? [id, roomName] : [roomName])}</div>`;
   }

@@ -1,10 +1,10 @@
 export type Orientation = 'portrait' | 'landscape';
 
-/** `head` and `pages` are HTML; together they can run to many megabytes. */
+/** `pages` are HTML, and can run to many megabytes. */
 export type PrintDocument = {
   title: string;
   orientation: Orientation;
-  head: string;
+  css: string;
   pages: string[];
 };
 
@@ -14,7 +14,15 @@ export type Progress = {
   onProgress?: (done: number) => void;
 };
 
-const A4_MM = { portrait: [210, 297], landscape: [297, 210] };
+/**
+ * What a page may fill, in millimetres: A4's width, and a height that fits US Letter too. WebKit
+ * scales the width to the paper's, less margins of its own, so there the proportion decides.
+ */
+export const PAGE_MM = {
+  portrait: { width: 210, height: 266 },
+  landscape: { width: 297, height: 200 },
+};
+
 const WORK_SLICE_MS = 30;
 
 function escapeHtml(text: string): string {
@@ -52,27 +60,26 @@ export async function drawPages<Page, Drawn>(
 
 /**
  * Every page break is explicit and every margin is padding, because iOS ignores `@page` and
- * repeats no table heading. It scales the page's width to the paper's, so millimetres hold there.
+ * repeats no table heading. The paper is left to the print dialog, so that nothing is scaled to it.
  */
 export function documentOf(
   title: string,
   orientation: Orientation,
-  css: string,
+  ownCss: string,
   pages: string[],
 ): PrintDocument {
-  const [width, height] = A4_MM[orientation];
-  const head = `<meta charset="utf-8"><title>${escapeHtml(title)}</title><style>
-@page { size: ${width}mm ${height}mm; margin: 0 }
+  const css = `
+@page { size: ${orientation}; margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 body { color: #000; font-family: Helvetica, Arial, sans-serif; overflow-wrap: anywhere }
-section { width: ${width}mm }
+section { width: ${PAGE_MM[orientation].width}mm; margin: 0 auto }
 section + section { page-break-before: always }
-${css}
-</style>`;
-  return { title, orientation, head, pages: pages.map((page) => `<section>${page}</section>`) };
+${ownCss}`;
+  return { title, orientation, css, pages: pages.map((page) => `<section>${page}</section>`) };
 }
 
-export function htmlOf({ head, pages }: Pick<PrintDocument, 'head' | 'pages'>): string {
+export function htmlOf({ title, css, pages }: PrintDocument): string {
+  const head = `<meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${css}</style>`;
   return `<!DOCTYPE html><html lang="en"><head>${head}</head><body>${pages.join('')}</body></html>`;
 }

@@ -1,8 +1,16 @@
+import { requireOptionalNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { htmlOf, type PrintDocument } from './document';
+
+/** The app's own module, in `modules/single-sided-print`. Android and Expo Go are without it. */
+const singleSided = requireOptionalNativeModule<{ printFile: (uri: string) => Promise<void> }>(
+  'SingleSidedPrint',
+);
+
+export const ON_A_PHONE: boolean = true;
 
 const A4_POINTS = { portrait: { width: 595, height: 842 }, landscape: { width: 842, height: 595 } };
 
@@ -30,6 +38,7 @@ async function savePdf(saved: PrintDocument): Promise<string> {
 /** Opens the print dialog, from which the PDF can also be saved. */
 export async function printPdf(printed: PrintDocument): Promise<void> {
   const uri = await savePdf(printed);
+  if (singleSided) return singleSided.printFile(uri);
   await printAsync({ uri }).catch((error: { code?: string }) => {
     // iOS reports a dialog that was closed as an error.
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;

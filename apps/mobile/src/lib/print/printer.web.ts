@@ -1,36 +1,47 @@
-import { drawPages, htmlOf, type PrintDocument } from './document';
+import { drawPages, type PrintDocument } from './document';
 
-// Nothing is laid out until the browser prints, which would freeze the page for a long document.
-const PRINT_ONLY = '<style media="screen">body { display: none }</style>';
+export const ON_A_PHONE = matchMedia('(pointer: coarse)').matches;
 
-let frame: HTMLIFrameElement | undefined;
+const INSTEAD_OF_THE_APP = `
+html, body { height: auto !important; overflow: visible !important; background: none !important }
+body > * { display: none !important }
+body > #printed { display: block !important }`;
 
-/** Drops the last document. Some browsers still read it after `print()` has returned. */
+let shown: AbortController | undefined;
+
+/** Takes the last document out of the page. */
 export function releasePdf(): void {
-  frame?.remove();
-  frame = undefined;
+  shown?.abort();
 }
 
-/** Opens the browser's print dialog, from which the PDF can also be saved. */
-export async function printPdf({ title, head, pages }: PrintDocument): Promise<void> {
+/**
+ * Opens the browser's print dialog, from which the PDF can also be saved. The document goes into
+ * the page itself, since Chrome and Firefox on iOS print that and not an iframe.
+ */
+export async function printPdf({ title, css, pages }: PrintDocument): Promise<void> {
   releasePdf();
-  const own = (frame = document.createElement('iframe'));
-  own.title = title;
-  own.tabIndex = -1;
-  own.setAttribute('aria-hidden', 'true');
-  own.setAttribute('sandbox', 'allow-same-origin allow-modals');
-  own.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
-  own.srcdoc = htmlOf({ head: head + PRINT_ONLY, pages: [] });
-  await new Promise((loaded) => {
-    own.onload = loaded;
-    document.body.append(own);
-  });
-  await drawPages(pages, (page) => own.contentDocument?.body.insertAdjacentHTML('beforeend', page));
-  // Browsers name the saved file after the outer page.
+  shown = new AbortController();
+  const { signal } = shown;
+  const sheet = document.createElement('div');
+  sheet.id = 'printed';
+  // Nothing is laid out until the browser prints, which would freeze the page for a long document.
+  sheet.hidden = true;
+  sheet.innerHTML = `<style media="print">${css}${INSTEAD_OF_THE_APP}</style>`;
+  await drawPages(pages, (page) => sheet.insertAdjacentHTML('beforeend', page));
+  if (signal.aborted) return;
+
+  // Browsers name the saved file after the page.
   const pageTitle = document.title;
   document.title = title;
-  own.contentWindow?.print();
-  document.title = pageTitle;
+  document.body.append(sheet);
+  signal.addEventListener('abort', () => {
+    sheet.remove();
+    if (document.title === title) document.title = pageTitle;
+  });
+  // A phone's browser reads the page long after `print()`, so it stays until the app is used again.
+  for (const use of ['click', 'keydown'])
+    addEventListener(use, releasePdf, { capture: true, signal });
+  print();
 }
 
 export const sharePdf = printPdf;

@@ -1,6 +1,6 @@
 import { displayName, type Report, type ReportRow } from '@qr-attendance/rules';
 
-import { chunksOf, type Orientation } from './document';
+import { chunksOf, PAGE_MM, type Orientation } from './document';
 import { lineCount } from './text-fit';
 
 /** In millimetres, except for the type sizes. */
@@ -18,10 +18,7 @@ export const REPORT_LAYOUT = {
 const MIN_NAME_WIDTH = 64;
 const MAX_DATE_WIDTH = 9;
 
-const PAPER = {
-  portrait: { width: 190, height: 277, dates: 14 },
-  landscape: { width: 277, height: 190, dates: 31 },
-};
+const MAX_DATES = { portrait: 14, landscape: 31 };
 
 // The line under the title, the headings, the row of totals, the legend, and room for rounding.
 const FIXED_HEIGHT = 7 + REPORT_LAYOUT.headingsHeight + 5.5 + 6 + 4;
@@ -60,15 +57,16 @@ export function paginateReport(
   roomName: string,
   notice: string,
 ): { orientation: Orientation; dateWidth: number; pages: ReportPage[] } {
-  const { titlePoints, titleLine, textPoints, line, totalWidth } = REPORT_LAYOUT;
-  const orientation = dates.length <= PAPER.portrait.dates ? 'portrait' : 'landscape';
-  const paper = PAPER[orientation];
-  const titleHeight = lineCount(roomName, titlePoints, paper.width) * titleLine;
-  const noticeHeight = notice ? lineCount(notice, textPoints, paper.width) * line : 0;
-  const datesPerPage = Math.ceil(dates.length / Math.ceil(dates.length / paper.dates));
-  const gridWidth = paper.width - 4 * totalWidth;
+  const { margin, titlePoints, titleLine, textPoints, line, totalWidth } = REPORT_LAYOUT;
+  const orientation = dates.length <= MAX_DATES.portrait ? 'portrait' : 'landscape';
+  const width = PAGE_MM[orientation].width - 2 * margin;
+  const height = PAGE_MM[orientation].height - margin;
+  const titleHeight = lineCount(roomName, titlePoints, width) * titleLine;
+  const noticeHeight = notice ? lineCount(notice, textPoints, width) * line : 0;
+  const datesPerPage = Math.ceil(dates.length / Math.ceil(dates.length / MAX_DATES[orientation]));
+  const gridWidth = width - 4 * totalWidth;
   const dateWidth = Math.min(MAX_DATE_WIDTH, (gridWidth - MIN_NAME_WIDTH) / datesPerPage);
-  const rowsHeight = paper.height - FIXED_HEIGHT - titleHeight - noticeHeight;
+  const rowsHeight = height - FIXED_HEIGHT - titleHeight - noticeHeight;
   const groups = splitRows(rows, gridWidth - datesPerPage * dateWidth, rowsHeight);
   const pages = chunksOf(dates, datesPerPage).flatMap((chunk, index) =>
     groups.map((group) => ({

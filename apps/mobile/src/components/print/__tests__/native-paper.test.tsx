@@ -97,6 +97,26 @@ test('cards become an A4 PDF that opens in the print dialog', async () => {
   expect(textOf(uri)).toMatch(/<svg.*Ken Ito.*Judo 5\/B/s);
 });
 
+test('a large room is printed in batches that hold everyone once', async () => {
+  for (let number = 100; number < 340; number++) {
+    await workspace.actions.addParticipant(roomId, {
+      name: `Pupil ${number}`,
+      externalId: null,
+      notes: null,
+    });
+  }
+  const printedNames = async (button: string) => {
+    jest.mocked(printAsync).mockClear();
+    await press(button);
+    await waitFor(() => expect(printAsync).toHaveBeenCalled(), { timeout: 30_000 });
+    return textOf(jest.mocked(printAsync).mock.calls[0][0].uri).match(/Ken Ito|Pupil \d+/g);
+  };
+  show(PrintSheet);
+  expect(new Set(await printedNames('Print 240 cards')).size).toBe(240);
+  await press('Next batch');
+  expect(await printedNames('Print 1 card')).toEqual(['Pupil 339']);
+}, 60_000);
+
 test('closing the print dialog is no failure, but a full disk is', async () => {
   show(PrintSheet);
   jest.mocked(printAsync).mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' });

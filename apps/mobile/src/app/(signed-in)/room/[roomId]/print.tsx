@@ -6,6 +6,7 @@ import { NobodyPanel } from '@/components/participants/nobody-panel';
 import { CardRow } from '@/components/print/card-row';
 import { PrintCardsButton } from '@/components/print/print-cards-button';
 import { useRoom } from '@/components/rooms/room-context';
+import { Notice } from '@/components/ui/notice';
 import { ListPage } from '@/components/ui/page';
 import { Pills } from '@/components/ui/pills';
 import { SearchBox } from '@/components/ui/search-box';
@@ -30,12 +31,13 @@ export default function PrintSheet(): ReactElement {
     if (participantId) return id === participantId;
     return selecting ? ticks[id] : active;
   });
-  const pages = plural(Math.ceil(people.length / CARDS_PER_PAGE), 'A4 page');
+  const pages = plural(Math.ceil(people.length / CARDS_PER_PAGE), 'page');
+  const leftOut = participantId || selecting ? 0 : members.length - people.length;
   return (
     <ListPage
       overline={room.name}
       title={participantId ? 'Reprint card' : 'Print QR sheet'}
-      subtitle={`${pages}, ${CARDS_PER_PAGE} cards to a page`}
+      subtitle={`${pages}, ${CARDS_PER_PAGE} cards to a page. Print on one side only.`}
       closeTo={`/room/${room.id}`}
       items={selecting ? searchPeople(members, query) : people}
       keyOf={(person) => person.id}
@@ -53,10 +55,17 @@ export default function PrintSheet(): ReactElement {
         />
       )}
       empty={<NobodyPanel roomIsEmpty={members.length === 0} />}
-      footer={<PrintCardsButton people={people} />}
+      footer={<PrintCardsButton key={scope} people={people} />}
     >
       {!participantId && (
         <Pills label="Cards to print" options={SCOPES} value={scope} onChange={setScope} />
+      )}
+      {leftOut > 0 && (
+        <Notice
+          tone="grey"
+          title={`${plural(leftOut, 'inactive participant')} left out`}
+          detail="The scanner refuses their cards until they are reactivated."
+        />
       )}
       {selecting && <SearchBox value={query} onChange={setQuery} />}
     </ListPage>
