@@ -12,7 +12,7 @@ import { corner, size, space, tint, type Tint } from '@/constants/theme';
 import { AppText } from './app-text';
 import { Tap } from './tap';
 
-const ICONS: Record<Tint, LucideIcon> = {
+export const TONE_ICONS: Record<Tint, LucideIcon> = {
   green: CircleCheck,
   amber: TriangleAlert,
   red: CircleX,
@@ -46,7 +46,7 @@ export function Notice({
   style,
   children,
 }: NoticeProps): ReactElement {
-  const Icon = icon ?? ICONS[tone];
+  const Icon = icon ?? TONE_ICONS[tone];
   const { wash, ink } = tint[tone];
   const look = [styles.notice, { backgroundColor: wash }, style];
   const content = (
