@@ -1,21 +1,28 @@
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
+import { glob } from 'tinyglobby';
 import { DIST, ROOT, runTool } from '../lib/tools';
+import { libraryFile, SERVER_PACKAGE } from './server-library';
 import type { Target } from './stale';
 
+const MODULES = join(DIST, 'node_modules');
+const NEXT_SOURCES = ['src/app/**/*.ts', 'src/instrumentation.ts'];
 const SHARED_INPUTS = [
-  'src/lib',
-  'packages/rules/src',
-  'prisma',
+  'src/instrumentation.ts',
   'tsconfig.json',
-  'scripts/targets/server.ts',
+  'scripts/targets/{server,server-library}.ts',
 ];
 
+const LAUNCHER = `#!/usr/bin/env node
+// The libraries take their slower development paths otherwise.
+process.env.NODE_ENV = 'production';
+await import('${SERVER_PACKAGE}/command.mjs');
+`;
+
 // The CommonJS packages in the bundle need `require` for Node's own modules.
-const BANNER = `#!/usr/bin/env node
-const require = process.getBuiltinModule('module').createRequire(import.meta.url);`;
+const BANNER = `const require = process.getBuiltinModule('module').createRequire(import.meta.url);`;
 
 // It finds its WebAssembly beside its own modules, so it is shipped as it is, unbundled.
 const PGLITE = '@electric-sql/pglite';
@@ -47,38 +54,54 @@ export const prismaClient: Target = {
   build: () => runTool('node', ['prisma/generate.mjs']),
 };
 
-export const api: Target = {
-  name: 'API',
-  inputs: ['src/app', 'next.config.ts', ...SHARED_INPUTS],
-  output: join(DIST, 'api'),
-  async build(output) {
-    await runTool('next', ['build'], { env: { NODE_ENV: 'production' } });
-    // `npm pack` drops symlinks.
-    await cp(join(ROOT, '.next/standalone'), output, { recursive: true, dereference: true });
-  },
-};
+/** The modules of `src/lib` that Next's part of the code imports, by the name of their build. */
+async function libraryEntries(): Promise<Record<string, string>> {
+  const { metafile } = await build({
+    entryPoints: await glob(NEXT_SOURCES, { cwd: ROOT, ignore: '**/__tests__', absolute: true }),
+    outdir: DIST,
+    bundle: true,
+    external: ['*'],
+    metafile: true,
+    write: false,
+  });
+  const imports = Object.values(metafile.outputs).flatMap((output) => output.imports);
+  const entries = imports.map(({ path }) => [libraryFile(path), path]);
+  return Object.fromEntries(entries.filter(([name]) => name));
+}
 
 export const command: Target = {
   name: 'command',
-  inputs: ['src/host', 'package.json', ...SHARED_INPUTS],
-  output: join(DIST, 'qr-attendance.mjs'),
-  async build(outfile) {
+  inputs: ['src/{app,host,lib}', 'packages/rules/src', 'prisma', 'package.json', ...SHARED_INPUTS],
+  output: MODULES,
+  async build() {
     await build({
-      entryPoints: [join(ROOT, 'src/host/command.ts')],
-      outfile,
+      absWorkingDir: ROOT,
+      entryPoints: { command: './src/host/command.ts', ...(await libraryEntries()) },
+      outdir: join(MODULES, SERVER_PACKAGE),
+      outExtension: { '.js': '.mjs' },
       bundle: true,
+      splitting: true,
       platform: 'node',
       target: 'node20',
       format: 'esm',
       banner: { js: BANNER },
       external: [PGLITE, FILE_LOCK],
     });
-    await cp(join(ROOT, 'node_modules', PGLITE), join(DIST, 'node_modules', PGLITE), {
+    await cp(join(ROOT, 'node_modules', PGLITE), join(MODULES, PGLITE), {
       recursive: true,
       filter: (file) => !/\.(map|c?ts|tar\.gz)$/.test(file),
     });
     await shipFileLock();
+    await writeFile(join(DIST, 'qr-attendance.mjs'), LAUNCHER, { mode: 0o755 });
   },
+};
+
+export const api: Target = {
+  name: 'API',
+  inputs: ['src/app', 'next.config.ts', 'scripts/targets/next-adapter.mjs', ...SHARED_INPUTS],
+  output: join(DIST, 'api'),
+  // Turbopack leaves only installed packages out of a bundle.
+  build: () => runTool('next', ['build', '--webpack'], { env: { NODE_ENV: 'production' } }),
 };
 
 export const emptyDatabase: Target = {

@@ -16,6 +16,8 @@ export async function buildServiceWorker(folder: string): Promise<void> {
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
+  // `/phone` is the page of `qr-attendance lan`.
+  const serverFolders = [...(await readdir(join(ROOT, 'src/app'))), 'phone'];
   const files = JSON.stringify(manifestEntries);
   await build({
     entryPoints: [join(APP, 'service-worker/index.ts')],
@@ -25,7 +27,7 @@ export async function buildServiceWorker(folder: string): Promise<void> {
     define: {
       FILES: files,
       VERSION: JSON.stringify(createHash('sha256').update(files).digest('hex').slice(0, 16)),
-      API_FOLDERS: JSON.stringify(await readdir(join(ROOT, 'src/app'))),
+      SERVER_FOLDERS: JSON.stringify(serverFolders),
     },
   });
 }

@@ -17,7 +17,10 @@ export const webApp: Target = {
   inputs: [
     'apps/mobile/{src,public,service-worker}',
     'apps/mobile/{index.ts,app.json,tsconfig.json,metro.config.js}',
+    'apps/mobile/assets',
     'packages/rules/src',
+    // The service worker leaves the API's folders to the server.
+    'src/app',
     'scripts/targets/{web,service-worker}.ts',
   ],
   output: join(DIST, 'web'),

@@ -1,37 +1,70 @@
+import { readFile } from 'node:fs/promises';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import type { RouteHandler } from '@/lib/http';
+/** What scripts/targets/next-adapter.mjs writes. */
+interface RouteList {
+  routes: { pathname: string; file: string; methods: string[] }[];
+  patterns: { source: string; sourceRegex: string }[];
+}
 
-const METHODS = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
+/** A built route, as Next documents it under "Invoking Entrypoints". */
+interface Entrypoint {
+  handler(request: IncomingMessage, response: ServerResponse, context: object): Promise<void>;
+}
 
-type BuiltRoute = {
-  routeModule: { ensureUserland: () => Promise<void>; userland: Record<string, RouteHandler> };
-};
+export interface ApiRoute {
+  methods: string[];
+  handle: (request: IncomingMessage, response: ServerResponse) => Promise<void>;
+}
 
-/** One path's handlers, by method. */
-export type ApiRoute = Map<string, RouteHandler>;
+export interface ApiRoutes {
+  find: (pathname: string) => ApiRoute | undefined;
+  /** Whether a path lies in one of the API's folders, such as /auth, and so is no page. */
+  covers: (pathname: string) => boolean;
+}
 
-/**
- * The route handlers of a standalone Next.js build, by path. Calling them directly spares each
- * request the router, caches and tracing of a site with pages.
- */
-export async function loadApiRoutes(folder: string): Promise<Map<string, ApiRoute>> {
-  const load = createRequire(path.join(folder, 'server.js'));
-  load('next/dist/build/adapter/setup-node-env.external');
-  const manifest: Record<string, string> = load('./.next/server/app-paths-manifest.json');
+const topFolder = (pathname: string): string => pathname.split('/')[1];
+
+/** Next finds its files by a path from the working folder, and Windows has none across drives. */
+function pathFromHere(folder: string): string {
+  if (path.isAbsolute(path.relative('.', folder))) {
+    process.env.DATA_DIR = path.resolve(process.env.DATA_DIR || 'data');
+    process.chdir(path.parse(folder).root);
+  }
+  return path.relative('.', folder) || '.';
+}
+
+/** The routes of the Next.js build that the adapter gathered in `folder`. */
+export async function loadApiRoutes(folder: string): Promise<ApiRoutes> {
+  const listFile = path.join(folder, 'routes.json');
+  const list: RouteList = JSON.parse(await readFile(listFile, 'utf8'));
+  const load = createRequire(listFile);
+  // Next hands this module to adapters, to be loaded before any route.
+  load('next/setup-node-env');
+  const relativeProjectDir = pathFromHere(folder);
 
   const routes = new Map<string, ApiRoute>();
-  for (const [name, file] of Object.entries(manifest)) {
-    if (!name.endsWith('/route')) continue;
-    const { routeModule }: BuiltRoute = await load(`./.next/server/${file}`);
-    await routeModule.ensureUserland();
-    const { userland } = routeModule;
-    const route: ApiRoute = new Map(
-      METHODS.filter((method) => method in userland).map((method) => [method, userland[method]]),
-    );
-    if (route.has('GET')) route.set('HEAD', userland.GET);
-    routes.set(path.posix.dirname(name), route);
+  for (const { pathname, file, methods } of list.routes) {
+    const { handler }: Entrypoint = await load(`./${file}`);
+    routes.set(pathname, {
+      methods: methods.includes('GET') ? [...new Set([...methods, 'HEAD'])] : methods,
+      handle: (request, response) =>
+        handler(request, response, { requestMeta: { relativeProjectDir } }),
+    });
   }
-  return routes;
+  const dynamic = list.patterns
+    .filter(({ source }) => routes.has(source))
+    .map(({ source, sourceRegex }) => ({
+      route: routes.get(source),
+      pattern: new RegExp(sourceRegex),
+    }));
+  const folders = new Set([...routes.keys()].map(topFolder));
+
+  return {
+    find: (pathname) =>
+      routes.get(pathname) ?? dynamic.find(({ pattern }) => pattern.test(pathname))?.route,
+    covers: (pathname) => folders.has(topFolder(pathname)),
+  };
 }

@@ -40,9 +40,6 @@ function requireExistingData(): void {
 
 const accounts = (count: number): string => `${count} account${count === 1 ? '' : 's'}`;
 
-// The libraries take their slower development paths otherwise.
-Object.assign(process.env, { NODE_ENV: 'production' });
-
 const program = new Command('qr-attendance')
   .description(manifest.description)
   .version(manifest.version)

@@ -1,48 +1,67 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
+import { constants } from 'node:zlib';
+
+import compression from 'compression';
+import proxyAddr from 'proxy-addr';
 
 import { ApiError, refusal, SERVER_FAILED } from '@/lib/http';
-import { sendResponse, toRequest } from '@/lib/http/node-messages';
 import type { Settings } from '@/lib/settings';
 
 import { loadApiRoutes } from './api-routes';
-import { clientAddressReader } from './client-address';
 import { API_BUILD, WEB_BUILD } from './installed-files';
 import { setSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
-const topFolder = (pathname: string): string => pathname.split('/')[1];
+type Middleware = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
 
-function replyError(response: ServerResponse, error: ApiError): void {
-  void sendResponse(refusal(error), response);
+// The fastest levels: rows repeat so much that slower ones save little more.
+const compress = compression({
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+}) as Middleware;
+
+/** Finds a caller's address, believing X-Forwarded-For only as far as `trustProxy` wrote it. */
+function clientAddressReader(trustProxy?: string): (request: IncomingMessage) => string {
+  try {
+    const trusted = proxyAddr.compile(trustProxy?.split(',').map((entry) => entry.trim()) ?? []);
+    return (request) => proxyAddr(request, trusted);
+  } catch {
+    throw new Error('TRUST_PROXY: List addresses or ranges, such as loopback,10.0.0.0/8');
+  }
+}
+
+export async function refuse(response: ServerResponse, error: ApiError): Promise<void> {
+  const reply = refusal(error);
+  response.statusCode = reply.status;
+  response.setHeaders(reply.headers).end(await reply.text());
 }
 
 /** Sends each request to its API route or to the web app. */
 export async function createDispatcher(settings: Settings): Promise<RequestListener> {
   const clientAddress = clientAddressReader(settings.TRUST_PROXY);
-  const routes = await loadApiRoutes(API_BUILD);
-  const apiFolders = new Set([...routes.keys()].map(topFolder));
+  const api = await loadApiRoutes(API_BUILD);
   const webApp = serveWebApp(WEB_BUILD);
 
   async function dispatch(request: IncomingMessage, response: ServerResponse): Promise<void> {
     setSecurityHeaders(request, response);
     const { url = '/', method = 'GET' } = request;
     const [pathname] = url.split('?');
-    const route = routes.get(pathname);
-    const handle = route?.get(method);
-    const notFound = (): void =>
-      replyError(response, new ApiError(404, 'not_found', 'No such address'));
+    const route = api.find(pathname);
+    const notFound = (): Promise<void> =>
+      refuse(response, new ApiError(404, 'not_found', 'No such address'));
 
-    if (handle) {
+    if (route?.methods.includes(method)) {
       request.headers['x-client-address'] = clientAddress(request);
-      await sendResponse(await handle(toRequest(request)), response);
+      compress(request, response, () => {});
+      await route.handle(request, response);
     } else if (route) {
-      const allowed = [...route.keys()].join(', ');
+      const allowed = route.methods.join(', ');
       response.setHeader('Allow', allowed);
-      replyError(response, new ApiError(405, 'wrong_method', `${pathname} takes ${allowed}`));
-    } else if (['GET', 'HEAD'].includes(method) && !apiFolders.has(topFolder(pathname))) {
+      await refuse(response, new ApiError(405, 'wrong_method', `${pathname} takes ${allowed}`));
+    } else if (['GET', 'HEAD'].includes(method) && !api.covers(pathname)) {
       webApp(request, response, notFound);
     } else {
-      notFound();
+      await notFound();
     }
   }
 
@@ -50,7 +69,7 @@ export async function createDispatcher(settings: Settings): Promise<RequestListe
     dispatch(request, response).catch((error: Error) => {
       console.error(error.stack);
       if (response.headersSent) response.destroy();
-      else replyError(response, SERVER_FAILED);
+      else void refuse(response, SERVER_FAILED);
     });
   };
 }

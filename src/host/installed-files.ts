@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-// This code runs bundled in dist/, in a checkout and in an installed package alike.
-const DIST = import.meta.dirname;
+// This code runs bundled in a folder of dist/node_modules, in a checkout and in an installed package alike.
+const DIST = path.join(import.meta.dirname, '../..');
 
 export const API_BUILD = path.join(DIST, 'api');
 export const WEB_BUILD = path.join(DIST, 'web');

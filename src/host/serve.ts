@@ -1,67 +1,55 @@
-import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import { isIPv6 } from 'node:net';
 
 import { closeDatabase, openDatabase } from '@/lib/database/open';
 import type { Settings } from '@/lib/settings';
 
+import { drain, listen } from './connections';
 import { createDispatcher } from './dispatch';
 import { DATABASE_FILES } from './installed-files';
 
-const DRAIN_MS = 20_000;
-// Longer than a proxy's usual minute, so that it never reuses a connection as this side closes it.
-const KEEP_ALIVE_MS = 75_000;
+export interface Listeners {
+  servers: Server[];
+  /** Runs once the database is open, and says where the server is. */
+  announce: () => Promise<void>;
+}
 
-async function listen(server: Server, { HOST, PORT }: Settings): Promise<string> {
-  try {
-    await once(server.listen(PORT, HOST), 'listening');
-  } catch (error) {
-    const { code, message } = error as NodeJS.ErrnoException;
-    throw new Error(
-      code === 'EADDRINUSE'
-        ? `Port ${PORT} is in use. Stop what is using it, or set another PORT.`
-        : `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${message}`,
-    );
-  }
-  const { port } = server.address() as AddressInfo;
+export type OpenListeners = (settings: Settings, app: RequestListener) => Promise<Listeners>;
+
+export const ALL_ADDRESSES = ['0.0.0.0', '::'];
+
+export function origin(scheme: 'http' | 'https', host: string, port: number): string {
+  return new URL(`${scheme}://${isIPv6(host) ? `[${host}]` : host}:${port}`).origin;
+}
+
+const listenPlainly: OpenListeners = async ({ HOST = '127.0.0.1', PORT }, app) => {
+  const server = createServer(app);
+  const port = await listen(server, { host: HOST, port: PORT, setting: 'PORT' });
   // A browser offers no camera at the address that stands for all addresses.
-  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
-}
-
-/** Refuses new connections, and waits for the requests that are under way. */
-async function drain(server: Server): Promise<void> {
-  const sweep = setInterval(() => server.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-  await once(server.close(), 'close');
-  clearInterval(sweep);
-  clearTimeout(deadline);
-}
-
-async function prepare(settings: Settings): Promise<RequestListener> {
-  const dispatch = await createDispatcher(settings);
-  await openDatabase(settings, DATABASE_FILES);
-  return dispatch;
-}
+  const host = ALL_ADDRESSES.includes(HOST) ? 'localhost' : HOST;
+  return {
+    servers: [server],
+    announce: async () => console.log(`QR Attendance is running at ${origin('http', host, port)}`),
+  };
+};
 
 /** Serves the API and the web app until SIGTERM or SIGINT. */
-export async function serve(settings: Settings): Promise<void> {
+export async function serve(settings: Settings, openListeners = listenPlainly): Promise<void> {
   const asked = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
-  // The port is taken first, so that a clash is reported before any data is touched.
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
-  const address = await listen(server, settings);
-  const prepared = prepare(settings);
-  server.on('request', (request, response) =>
-    prepared.then(
-      (dispatch) => dispatch(request, response),
-      () => response.destroy(),
-    ),
+  let admit: (dispatch: RequestListener) => void = () => {};
+  const ready = new Promise<RequestListener>((resolve) => (admit = resolve));
+
+  // The ports are taken first, so that a clash is reported before any data is touched.
+  const { servers, announce } = await openListeners(settings, (request, response) =>
+    ready.then((dispatch) => dispatch(request, response)),
   );
-  await prepared;
-  console.log(`QR Attendance is running at ${address}`);
+  const dispatch = await createDispatcher(settings);
+  await openDatabase(settings, DATABASE_FILES);
+  admit(dispatch);
+  await announce();
 
   await asked;
-  await drain(server);
+  await Promise.all(servers.map(drain));
   await closeDatabase();
   console.log('Stopped.');
 }

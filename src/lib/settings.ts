@@ -5,14 +5,17 @@ import * as z from 'zod';
 
 const PORT_MESSAGE = 'Must be a number from 0 to 65535';
 
+const port = z.coerce
+  .number(PORT_MESSAGE)
+  .int(PORT_MESSAGE)
+  .min(0, PORT_MESSAGE)
+  .max(65535, PORT_MESSAGE);
+
 const environment = z.object({
-  PORT: z.coerce
-    .number(PORT_MESSAGE)
-    .int(PORT_MESSAGE)
-    .min(0, PORT_MESSAGE)
-    .max(65535, PORT_MESSAGE)
-    .default(3000),
-  HOST: z.string().default('127.0.0.1'),
+  PORT: port.default(3000),
+  HTTPS_PORT: port.default(3443),
+  // `start` and `lan` each have a default of their own.
+  HOST: z.string().optional(),
   DATA_DIR: z
     .string()
     .default('data')

@@ -8,7 +8,7 @@ declare const self: ServiceWorkerGlobalScope;
 // Filled in by the build.
 declare const FILES: PrecacheEntry[];
 declare const VERSION: string;
-declare const API_FOLDERS: string[];
+declare const SERVER_FOLDERS: string[];
 
 const CACHE = `app-${VERSION}`;
 
@@ -38,7 +38,7 @@ registerRoute(
       await dropUnusedVersions();
       return serveApp(navigation);
     },
-    { denylist: [new RegExp(`^/(${API_FOLDERS.join('|')})([/?]|$)`)] },
+    { denylist: [new RegExp(`^/(${SERVER_FOLDERS.join('|')})([/?]|$)`)] },
   ),
 );
 registerRoute('/zxing_reader.wasm', async ({ event, request }) => {
