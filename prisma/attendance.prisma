@@ -1,17 +1,31 @@
 // Days and stamps are the devices' own ISO strings. The merge rules compare them as text, and no
-// time zone setting of a driver or a database can shift them.
+// time zone setting of a driver or a database can shift them. `stamps`, `activations` and `others`
+// are JSON, which only those rules read.
 
 /// An account's revision counter. Writers lock it, and the account's attendance goes with it.
 model Ledger {
   ownerId      String        @id
   generation   String        @db.Uuid
   revision     Int
+  /// That of the latest write.
+  seal         String?       @db.Uuid
   owner        User          @relation(fields: [ownerId], references: [id], onDelete: Cascade)
   rooms        Room[]
   participants Participant[]
   sessions     Session[]
   corrections  Correction[]
   imports      Import[]
+  seals        Seal[]
+}
+
+/// A random value for each write. A cursor that carries one proves that its history is this one.
+model Seal {
+  ownerId  String
+  revision Int
+  seal     String @db.Uuid
+  ledger   Ledger @relation(fields: [ownerId], references: [ownerId], onDelete: Cascade)
+
+  @@id([ownerId, revision])
 }
 
 model Room {
@@ -22,6 +36,7 @@ model Room {
   description String?
   createdAt   String
   updatedAt   String
+  stamps      String?
   deletedAt   String?
   ledger      Ledger  @relation(fields: [ownerId], references: [ownerId], onDelete: Cascade)
 
@@ -41,8 +56,10 @@ model Participant {
   qrToken         String? @unique
   active          Boolean
   activeUpdatedAt String
+  activations     String?
   createdAt       String
   updatedAt       String
+  stamps          String?
   deletedAt       String?
   ledger          Ledger  @relation(fields: [ownerId], references: [ownerId], onDelete: Cascade)
 
@@ -50,15 +67,17 @@ model Participant {
 }
 
 model Session {
-  id        String @id @db.Uuid
-  ownerId   String
-  revision  Int
-  roomId    String @db.Uuid
-  date      String
-  status    String
-  createdAt String
-  updatedAt String
-  ledger    Ledger @relation(fields: [ownerId], references: [ownerId], onDelete: Cascade)
+  id         String  @id @db.Uuid
+  ownerId    String
+  revision   Int
+  roomId     String  @db.Uuid
+  date       String
+  status     String
+  createdAt  String
+  updatedAt  String
+  finishedAt String?
+  deletedAt  String?
+  ledger     Ledger  @relation(fields: [ownerId], references: [ownerId], onDelete: Cascade)
 
   @@unique([roomId, date])
   @@index([ownerId, revision])
@@ -77,6 +96,8 @@ model Mark {
   method        String
   markedAt      String
   updatedAt     String
+  takenBack     Boolean?
+  others        String?
 
   @@id([sessionId, participantId])
   @@index([ownerId, revision])
@@ -90,9 +111,11 @@ model Correction {
   roomId        String @db.Uuid
   date          String
   participantId String @db.Uuid
-  from          String
-  to            String
+  from          String?
+  to            String?
   at            String
+  step          Int?
+  takenBack     Boolean?
   ledger        Ledger @relation(fields: [ownerId], references: [ownerId], onDelete: Cascade)
 
   @@index([ownerId, revision])

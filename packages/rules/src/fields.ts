@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { limits } from './limits';
+import { isFarAhead } from './stamps';
 
 // PostgreSQL stores neither NUL nor half a surrogate pair; the u flag leaves whole pairs alone.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -22,9 +23,11 @@ function optionalText(max: number): z.ZodType<string | null, string | null | und
     .transform((value) => value || null);
 }
 
-const roomNameField = text(limits.roomName).min(1, 'Enter a name');
+export const roomNameField = text(limits.roomName).min(1, 'Enter a name');
 export const personNameField = text(limits.personName).min(1, 'Enter a name');
+export const descriptionField = optionalText(limits.description);
 export const externalIdField = optionalText(limits.externalId);
+export const notesField = optionalText(limits.notes);
 
 export const idField = z.guid().toLowerCase();
 
@@ -38,18 +41,23 @@ export const stampField = z.iso
     stamp.length === 24 || Number.isNaN(Date.parse(stamp)) ? stamp : new Date(stamp).toISOString(),
   );
 
+export const credibleStampField = stampField.refine(
+  (stamp) => !isFarAhead(stamp, Date.now()),
+  `Over ${limits.yearsAhead} years ahead`,
+);
+
 export const qrTokenField = z.string().regex(/^[\w-]{22}$/, 'Must be 22 base64url characters');
 
 export const roomForm = z.object({
   name: roomNameField,
-  description: optionalText(limits.description),
+  description: descriptionField,
 });
 export type RoomForm = z.output<typeof roomForm>;
 
 export const participantForm = z.object({
   name: personNameField,
   externalId: externalIdField,
-  notes: optionalText(limits.notes),
+  notes: notesField,
 });
 export type ParticipantForm = z.output<typeof participantForm>;
 

@@ -9,6 +9,9 @@ export const limits = {
   passwordMax: 128,
   opsPerCall: 1000,
   rowsPerPage: 2000,
+  /** Of each of a mark's three kinds of decision, and of a person's (de)activations. */
+  historyLength: 20,
+  yearsAhead: 100,
   importRows: 5000,
   bodyBytes: 5_000_000,
 } as const;

@@ -1,20 +1,61 @@
-import type { Correction, Mark, Participant, Room, Session } from './rows';
+import { decisionsOf, markOf } from './decisions';
+import { limits } from './limits';
+import { activationsOf } from './membership';
+import {
+  PARTICIPANT_TEXTS,
+  ROOM_TEXTS,
+  type Activation,
+  type Correction,
+  type Entity,
+  type Mark,
+  type Participant,
+  type Room,
+  type RowOf,
+  type Session,
+} from './rows';
+import { compareText, earlier, later, stampAfter } from './stamps';
 
-// Each function gives the same row whatever the order of arrival and however often a row repeats.
+// Each merge gives the same row whatever the order of arrival and however often a row repeats.
 
-/** The stamp of an absence filled in by Finish: it loses to every real decision. */
-export const NOBODY_SEEN = '1970-01-01T00:00:00.000Z';
+type Texts<Field extends string> = Record<Field, string | null> & {
+  updatedAt: string;
+  stamps?: Partial<Record<Field, string>> | null;
+};
 
-const earlier = (a: string, b: string): string => (a <= b ? a : b);
-const later = (a: string, b: string): string => (a >= b ? a : b);
-
-function lastEdit<Row extends { updatedAt: string }>(
+/** Each text follows its own stamp, so edits of different fields all survive. */
+function mergeTexts<Field extends string, Row extends Texts<Field>>(
+  fields: readonly Field[],
   a: Row,
   b: Row,
-  content: (row: Row) => (string | null)[],
 ): Row {
-  if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? a : b;
-  return JSON.stringify(content(a)) >= JSON.stringify(content(b)) ? a : b;
+  const updatedAt = later(a.updatedAt, b.updatedAt);
+  const merged = { ...a, updatedAt };
+  let stamps: Partial<Record<Field, string>> | undefined;
+  for (const field of fields) {
+    const [ofA, ofB] = [a, b].map((row) => row.stamps?.[field] ?? row.updatedAt);
+    const order =
+      compareText(ofA, ofB) || compareText(JSON.stringify(a[field]), JSON.stringify(b[field]));
+    Object.assign(merged, { [field]: (order < 0 ? b : a)[field] });
+    if (later(ofA, ofB) !== updatedAt) stamps = { ...stamps, [field]: later(ofA, ofB) };
+  }
+  return { ...merged, stamps };
+}
+
+/** The row with the texts that differ newly stamped, or null when none does. */
+export function withEdits<Field extends string, Row extends Texts<Field>>(
+  fields: readonly Field[],
+  row: Row,
+  edits: Partial<Record<Field, string | null>>,
+  now: number,
+): Row | null {
+  const stamps: Partial<Record<Field, string>> = {};
+  const edited = { ...row, updatedAt: stampAfter(now, row.updatedAt), stamps };
+  for (const field of fields) {
+    const text = edits[field];
+    if (text !== undefined && text !== row[field]) Object.assign(edited, { [field]: text });
+    else stamps[field] = row.stamps?.[field] ?? row.updatedAt;
+  }
+  return Object.keys(stamps).length < fields.length ? edited : null;
 }
 
 function firstDeletion(a: string | null, b: string | null): string | null {
@@ -44,43 +85,73 @@ export function participantTombstone(id: string, roomId: string, deletedAt: stri
 export function mergeRoom(a: Room, b: Room): Room {
   const deletedAt = firstDeletion(a.deletedAt, b.deletedAt);
   if (deletedAt) return roomTombstone(a.id, deletedAt);
-  const edit = lastEdit(a, b, (room) => [room.name, room.description]);
-  return { ...edit, createdAt: earlier(a.createdAt, b.createdAt) };
+  return { ...mergeTexts(ROOM_TEXTS, a, b), createdAt: earlier(a.createdAt, b.createdAt) };
+}
+
+function mergeActivations(a: Participant, b: Participant): Activation[] | undefined {
+  const order = ({ at, active, day }: Activation): string => `${at}${Number(active)}${day ?? ''}`;
+  const sorted = [...activationsOf(a), ...activationsOf(b)].sort((x, y) =>
+    compareText(order(x), order(y)),
+  );
+  const byStamp = new Map(sorted.map(({ at, active, day }) => [at, { at, active, day }]));
+  return byStamp.size > 0 ? [...byStamp.values()].slice(-limits.historyLength) : undefined;
 }
 
 /** `known` keeps its room and its token: a printed card never stops working. */
 export function mergeParticipant(known: Participant, incoming: Participant): Participant {
+  // Kept after a deletion too, since it decides which of their absences count.
+  const activations = mergeActivations(known, incoming);
   const deletedAt = firstDeletion(known.deletedAt, incoming.deletedAt);
-  if (deletedAt) return participantTombstone(known.id, known.roomId, deletedAt);
+  if (deletedAt) return { ...participantTombstone(known.id, known.roomId, deletedAt), activations };
   const activeUpdatedAt = later(known.activeUpdatedAt, incoming.activeUpdatedAt);
   return {
-    ...lastEdit(known, incoming, (person) => [person.name, person.externalId, person.notes]),
-    roomId: known.roomId,
-    qrToken: known.qrToken,
+    ...mergeTexts(PARTICIPANT_TEXTS, known, incoming),
     active: [known, incoming].some((row) => row.active && row.activeUpdatedAt === activeUpdatedAt),
     activeUpdatedAt,
+    activations,
     createdAt: earlier(known.createdAt, incoming.createdAt),
   };
 }
 
+/** The stamp of the Finish that stands, or '' for an open session. */
+export function finishOf({ status, finishedAt, updatedAt }: Session): string {
+  return status === 'finished' ? (finishedAt ?? updatedAt) : '';
+}
+
 export function mergeSession(a: Session, b: Session): Session {
+  const updatedAt = later(a.updatedAt, b.updatedAt);
+  const finishedAt = later(finishOf(a), finishOf(b));
+  const deletedAt = later(a.deletedAt ?? '', b.deletedAt ?? '');
+  const finished = finishedAt > deletedAt;
   return {
-    ...a,
-    status: a.status === 'finished' ? a.status : b.status,
+    roomId: a.roomId,
+    date: a.date,
+    status: finished ? 'finished' : 'open',
     createdAt: earlier(a.createdAt, b.createdAt),
-    updatedAt: later(a.updatedAt, b.updatedAt),
+    updatedAt,
+    finishedAt: finished && finishedAt !== updatedAt ? finishedAt : undefined,
+    deletedAt: deletedAt || undefined,
   };
 }
 
 export function mergeMark(a: Mark, b: Mark): Mark {
-  if (a.updatedAt !== b.updatedAt) return a.updatedAt > b.updatedAt ? a : b;
-  if (a.status !== b.status) return a.status === 'present' ? a : b;
-  if (a.method !== b.method) return a.method === 'scan' ? a : b;
-  return a.markedAt <= b.markedAt ? a : b;
+  return markOf(a, [...decisionsOf(a), ...decisionsOf(b)]);
 }
 
-export function mergeCorrection(known: Correction): Correction {
-  return known;
+export function mergeCorrection(known: Correction, incoming: Correction): Correction {
+  return incoming.takenBack ? { ...known, takenBack: true } : known;
+}
+
+export const merges: { [E in Entity]: (known: RowOf<E>, incoming: RowOf<E>) => RowOf<E> } = {
+  room: mergeRoom,
+  participant: mergeParticipant,
+  session: mergeSession,
+  mark: mergeMark,
+  correction: mergeCorrection,
+};
+
+function isSame(a: unknown, b: unknown): boolean {
+  return (a ?? null) === (b ?? null) || JSON.stringify(a) === JSON.stringify(b);
 }
 
 /** The merged row, or null when `incoming` adds nothing to `known`. */
@@ -90,7 +161,7 @@ export function mergeIfNew<Row extends object>(
   merge: (known: Row, incoming: Row) => Row,
 ): Row | null {
   if (!known) return incoming;
-  const merged = merge(known, incoming);
-  for (const field in known) if (known[field] !== merged[field]) return merged;
+  const [before, after] = [merge(known, known), merge(known, incoming)];
+  for (const field in after) if (!isSame(before[field], after[field])) return after;
   return null;
 }

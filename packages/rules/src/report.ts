@@ -8,15 +8,15 @@ import type { Mark, MarkStatus, Participant, Session } from './rows';
 /** Both days are included. */
 export type Period = { from: string; to: string };
 
-export type Tally = { sessions: number; present: number; absent: number };
+export type Attendance = { sessions: number; present: number; absent: number };
 
-export type ReportRow = Tally & {
+export type ReportRow = Attendance & {
   person: Participant;
   /** One for each of the report's dates; null where the person has no mark. */
   statuses: (MarkStatus | null)[];
 };
 
-export type Report = { dates: string[]; rows: ReportRow[]; total: Tally };
+export type Report = { dates: string[]; rows: ReportRow[]; total: Attendance };
 
 export function monthOf(day: string): Period {
   const moment = startOfLocalDay(day);
@@ -50,7 +50,7 @@ export function leftOutNotice(openDates: string[]): string {
 }
 
 /** Multiplies first: 23 / 40 * 100 is a hair under 57.5 in floating point, and would round down. */
-export function percentText({ sessions, present }: Tally): string {
+export function percentText({ sessions, present }: Attendance): string {
   return sessions === 0 ? '—' : `${Math.round((present * 100) / sessions)}%`;
 }
 

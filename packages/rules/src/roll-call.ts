@@ -1,10 +1,26 @@
-import { dayOf } from './days';
-import { NOBODY_SEEN } from './merge';
-import type { Change, Mark, MarkKey, Participant, Session, SessionKey } from './rows';
+import { counts, markOf, reissued, standingDecisions, takeBack } from './decisions';
+import { expectedOn } from './membership';
+import { finishOf } from './merge';
+import { compareByName } from './names';
+import type { Change, Correction, Mark, Participant, Session, SessionKey } from './rows';
+import { later, NOBODY_SEEN, stampAfter } from './stamps';
 
-/** A stamp that beats the row it replaces, even when this device's clock is behind. */
-export function stampAfter(now: number, replaced?: string): string {
-  return new Date(replaced ? Math.max(now, Date.parse(replaced) + 1) : now).toISOString();
+/** All that a device knows of one day. The maps are by participant id. */
+export type RollCall = SessionKey & {
+  /** Also when it was deleted, or has no mark left. */
+  session: Session | undefined;
+  people: ReadonlyMap<string, Participant>;
+  /** The marks that show. */
+  marks: ReadonlyMap<string, Mark>;
+  /** Every decision, taken back or not. */
+  histories: ReadonlyMap<string, Mark>;
+  /** Those that were not taken back. */
+  corrections: ReadonlyMap<string, Correction[]>;
+};
+
+/** A day exists while it is finished or has a mark. */
+export function dayExists(session: Session | undefined, markCount: number): boolean {
+  return session !== undefined && (session.status === 'finished' || markCount > 0);
 }
 
 /** The session that a first mark or a correction creates. */
@@ -12,61 +28,76 @@ export function openSession({ roomId, date }: SessionKey, at: string): Session {
   return { roomId, date, status: 'open', createdAt: at, updatedAt: at };
 }
 
-type Decision = MarkKey & Pick<Mark, 'status' | 'method'>;
-
-/** What the organizer's decision about one person writes: nothing when it changes nothing. */
-export function decideMark(
-  decision: Decision,
-  known: { session: Session | undefined; mark: Mark | undefined },
-  now: number,
-  newId: () => string,
-): Change[] {
-  if (known.mark?.status === decision.status) return [];
-  const { roomId, date, participantId, status } = decision;
-  const markedAt = stampAfter(now);
-  const updatedAt = stampAfter(now, known.mark?.updatedAt);
-  const changes: Change[] = [];
-  if (!known.session) changes.push({ entity: 'session', row: openSession(decision, markedAt) });
-  changes.push({ entity: 'mark', row: { ...decision, markedAt, updatedAt } });
-  if (known.mark) {
-    const from = known.mark.status;
-    changes.push({
-      entity: 'correction',
-      row: { id: newId(), roomId, date, participantId, from, to: status, at: updatedAt },
-    });
-  }
-  return changes;
+export function openingOf(call: RollCall, now: number): Change[] {
+  return call.session ? [] : [{ entity: 'session', row: openSession(call, stampAfter(now)) }];
 }
 
-export type RollCall = SessionKey & {
-  session: Session | undefined;
-  people: Iterable<Participant>;
-  marks: ReadonlyMap<string, Mark>;
-};
+function finishing(call: RollCall, now: number): Change {
+  const session = call.session ?? openSession(call, stampAfter(now));
+  const updatedAt = stampAfter(now, later(session.updatedAt, session.deletedAt ?? ''));
+  return { entity: 'session', row: { ...session, status: 'finished', updatedAt } };
+}
 
-/** The people whom Finish would mark absent. */
-export function missingAtFinish(
-  { date, session, people, marks }: RollCall,
+/** Whom Finish would mark absent, and which active people it would leave without a mark. */
+export function planFinish(
+  { date, session, people, marks, corrections }: RollCall,
   today: string,
-): Participant[] {
-  if (session?.status === 'finished' && date < today) return [];
-  const belonged = ({ createdAt }: Participant): boolean =>
-    !session || createdAt <= session.createdAt || dayOf(Date.parse(createdAt)) <= date;
-  return [...people].filter((person) => person.active && !marks.has(person.id) && belonged(person));
+): { absent: Participant[]; leftOut: Participant[] } {
+  const again = session?.status === 'finished';
+  const expected = again && date < today ? new Set() : expectedOn(people.values(), date);
+  // Finishing once more, for a latecomer, must not undo a Clear mark.
+  const isAbsent = ({ id }: Participant): boolean =>
+    expected.has(id) && !(again && corrections.has(id));
+  const unmarked = [...people.values()].filter(({ id }) => !marks.has(id)).sort(compareByName);
+  return {
+    absent: unmarked.filter(isAbsent),
+    leftOut: unmarked.filter((person) => person.active && !isAbsent(person)),
+  };
 }
 
 /** What Finish writes. The session comes last, so that it is never finished without its absences. */
 export function decideFinish(call: RollCall, now: number, today: string): Change[] {
-  const { roomId, date, session } = call;
   const markedAt = stampAfter(now);
   const absence = { status: 'absent', method: 'manual', markedAt, updatedAt: NOBODY_SEEN } as const;
-  const changes = missingAtFinish(call, today).map((person): Change => ({
+  const absences = planFinish(call, today).absent.map(({ id }): Change => ({
     entity: 'mark',
-    row: { roomId, date, participantId: person.id, ...absence },
+    row: markOf({ ...call, participantId: id }, [reissued(absence, call.histories.get(id))]),
   }));
-  if (session?.status === 'finished') return changes;
-  const opened = session ?? openSession(call, markedAt);
-  const updatedAt = stampAfter(now, opened.updatedAt);
-  if (!session) changes.unshift({ entity: 'session', row: opened });
-  return [...changes, { entity: 'session', row: { ...opened, status: 'finished', updatedAt } }];
+  return call.session?.status === 'finished' ? absences : [...absences, finishing(call, now)];
+}
+
+/** Unfinishes the day, and takes back every decision and correction that this device has seen. */
+export function decideDeletion(call: RollCall, now: number): Change[] {
+  const { session, histories, corrections } = call;
+  if (!session) return [];
+  const deletedAt = stampAfter(now, later(finishOf(session), session.deletedAt ?? ''));
+  const changes: Change[] = [{ entity: 'session', row: { ...session, status: 'open', deletedAt } }];
+  for (const mark of histories.values()) {
+    const standing = standingDecisions(mark).map(takeBack);
+    if (standing.length > 0) changes.push({ entity: 'mark', row: markOf(mark, standing) });
+  }
+  for (const correction of [...corrections.values()].flat())
+    changes.push({ entity: 'correction', row: { ...correction, takenBack: true } });
+  return changes;
+}
+
+/** The same marks and corrections on another day, which must not exist, and then a deletion. */
+export function decideMove(
+  from: RollCall,
+  to: RollCall,
+  now: number,
+  newId: () => string,
+): Change[] {
+  const { date } = to;
+  const changes = openingOf(to, now);
+  for (const [id, mark] of from.histories) {
+    const moved = standingDecisions(mark)
+      .filter((decision) => counts(decision, from.date, from.people.get(id)))
+      .map((decision) => reissued(decision, to.histories.get(id)));
+    if (moved.length > 0) changes.push({ entity: 'mark', row: markOf({ ...mark, date }, moved) });
+  }
+  for (const correction of [...from.corrections.values()].flat())
+    changes.push({ entity: 'correction', row: { ...correction, id: newId(), date } });
+  if (from.session?.status === 'finished') changes.push(finishing(to, now));
+  return [...changes, ...decideDeletion(from, now)];
 }

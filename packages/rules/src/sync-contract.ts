@@ -1,62 +1,16 @@
 import * as z from 'zod';
 
 import type { Op } from './ops';
+import { rowSchemas } from './rows';
 
-// What the server wrote is checked for shape alone: it passed the payload schemas on its way in.
-const text = z.string();
-const lifetime = { createdAt: text, updatedAt: text };
-const markKey = { roomId: text, date: text, participantId: text };
-const markStatus = z.enum(['present', 'absent']);
-
-export const roomRow = z.object({
-  id: text,
-  name: text,
-  description: text.nullable(),
-  ...lifetime,
-  deletedAt: text.nullable(),
-});
-
-export const participantRow = z.object({
-  id: text,
-  roomId: text,
-  name: text,
-  externalId: text.nullable(),
-  notes: text.nullable(),
-  qrToken: text,
-  active: z.boolean(),
-  activeUpdatedAt: text,
-  ...lifetime,
-  deletedAt: text.nullable(),
-});
-
-export const sessionRow = z.object({
-  roomId: text,
-  date: text,
-  status: z.enum(['open', 'finished']),
-  ...lifetime,
-});
-
-export const markRow = z.object({
-  ...markKey,
-  status: markStatus,
-  method: z.enum(['scan', 'manual']),
-  markedAt: text,
-  updatedAt: text,
-});
-
-export const correctionRow = z.object({
-  id: text,
-  ...markKey,
-  from: markStatus,
-  to: markStatus,
-  at: text,
-});
+/** A call of protocol 1, the default, is never shown what was taken back. */
+export const PROTOCOL = 2;
 
 export const opResult = z.object({
-  id: text,
+  id: z.string(),
   status: z.number(),
-  code: text.optional(),
-  message: text.optional(),
+  code: z.string().optional(),
+  message: z.string().optional(),
 });
 export type OpResult = z.output<typeof opResult>;
 
@@ -64,22 +18,29 @@ export type OpResult = z.output<typeof opResult>;
 export const syncReply = z.object({
   results: z.array(opResult),
   changes: z.object({
-    rooms: z.array(roomRow),
-    participants: z.array(participantRow),
-    sessions: z.array(sessionRow),
-    marks: z.array(markRow),
-    corrections: z.array(correctionRow),
+    rooms: z.array(rowSchemas.room),
+    participants: z.array(rowSchemas.participant),
+    sessions: z.array(rowSchemas.session),
+    marks: z.array(rowSchemas.mark),
+    corrections: z.array(rowSchemas.correction),
   }),
-  cursor: text,
+  cursor: z.string(),
   more: z.boolean(),
   /** An upper bound on the rows that later pages hold. */
   remaining: z.number(),
-  /** Changes when a backup is restored; a cursor of another generation pulls from the start. */
-  generation: text,
+  /** Changes when the server has lost history; a cursor of another generation pulls from the start. */
+  generation: z.string(),
   serverTime: z.iso.datetime(),
 });
 export type SyncReply = z.output<typeof syncReply>;
 export type RowSet = SyncReply['changes'];
 
-/** With `echoMarks: false`, the reply may leave out the marks that this very call stored. */
-export type SyncRequest = { ops: Op[]; cursor: string | null; echoMarks?: boolean };
+export type SyncRequest = {
+  ops: Op[];
+  cursor: string | null;
+  protocol?: number;
+  /** The most rows that the reply should hold. */
+  pageRows?: number;
+  /** With false, the reply may leave out the marks that this very call stored. */
+  echoMarks?: boolean;
+};

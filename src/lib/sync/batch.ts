@@ -2,6 +2,7 @@ import {
   canAddRoom,
   markIdOf,
   markKeyOf,
+  mergeCorrection,
   mergeIfNew,
   mergeMark,
   mergeParticipant,
@@ -20,7 +21,14 @@ import {
 } from '@qr-attendance/rules';
 
 import type { KnownRows } from './known-rows';
-import { invalid, ROOM_LIMIT, UNKNOWN_PARTICIPANT, UNKNOWN_ROOM, type Refusal } from './refusals';
+import {
+  invalid,
+  ROOM_DELETED,
+  ROOM_LIMIT,
+  UNKNOWN_PARTICIPANT,
+  UNKNOWN_ROOM,
+  type Refusal,
+} from './refusals';
 import type { Kind, Stored, StoredRows } from './tables';
 
 export type Owner = Pick<User, 'id' | 'plan'>;
@@ -40,12 +48,12 @@ export class Batch {
     private readonly known: KnownRows,
   ) {}
 
-  /** Returns nothing when the change is stored, already stored, beaten or dropped. */
+  /** Returns nothing when the change is stored, already stored or beaten. */
   apply(change: Change): Refusal | undefined {
     if (change.entity === 'room') return this.applyRoom(change.row);
     const room = this.known.rooms.get(change.row.roomId);
     if (room && room.ownerId !== this.owner.id) return UNKNOWN_ROOM;
-    if (room?.deletedAt) return;
+    if (room?.deletedAt) return ROOM_DELETED;
     // A deletion is kept even without its room, or the room's late arrival would undo it.
     if (!room && !(change.entity === 'participant' && change.row.deletedAt)) return UNKNOWN_ROOM;
     switch (change.entity) {
@@ -80,17 +88,13 @@ export class Batch {
     if (stored && stored.ownerId !== owner.id) return UNKNOWN_ROOM;
     const isNew = !stored && !incoming.deletedAt;
     if (isNew && !canAddRoom(owner.plan, known.liveRooms)) return ROOM_LIMIT;
-    const merged = mergeIfNew<Room>(stored, incoming, (a, b) => this.owned(mergeRoom(a, b)));
+    const merged = mergeIfNew<Room>(stored, incoming, mergeRoom);
     if (!merged) return;
     if (isNew) known.liveRooms++;
     if (stored && !stored.deletedAt && merged.deletedAt) known.liveRooms--;
-    const row = this.owned(merged);
+    const row = { ...merged, ownerId: owner.id };
     known.rooms.set(row.id, row);
     this.changed.rooms.set(row.id, row);
-  }
-
-  private owned(room: Room): Stored['rooms'] {
-    return { ...room, ownerId: this.owner.id };
   }
 
   private applyParticipant(incoming: Participant): Refusal | undefined {
@@ -111,10 +115,9 @@ export class Batch {
 
   private applySession(incoming: Session): undefined {
     const key = sessionKeyOf(incoming);
-    const withId = { id: this.known.sessionId(incoming), ...incoming };
-    const merged = mergeIfNew<Session>(this.known.sessions.get(key), withId, mergeSession);
+    const merged = mergeIfNew<Session>(this.known.sessions.get(key), incoming, mergeSession);
     if (!merged) return;
-    const row = { ...withId, ...merged };
+    const row = { id: this.known.sessionId(incoming), ...merged };
     this.known.sessions.set(key, row);
     this.changed.sessions.set(key, row);
   }
@@ -124,24 +127,24 @@ export class Batch {
     this.ensureSession(incoming, incoming.markedAt);
     const key = markKeyOf(incoming);
     const stored = this.known.marks.get(key);
-    const withIds = {
-      id: stored?.id ?? markIdOf(incoming),
-      sessionId: this.known.sessionId(incoming),
-      ...incoming,
-    };
-    // A mark wins or loses whole.
-    if (!mergeIfNew<Mark>(stored, withIds, mergeMark)) return;
-    this.known.marks.set(key, withIds);
-    this.changed.marks.set(key, withIds);
+    const merged = mergeIfNew<Mark>(stored, incoming, mergeMark);
+    if (!merged) return;
+    const id = stored?.id ?? markIdOf(incoming);
+    const row = { id, sessionId: this.known.sessionId(incoming), ...merged };
+    this.known.marks.set(key, row);
+    this.changed.marks.set(key, row);
   }
 
   private applyCorrection(incoming: Correction): Refusal | undefined {
     if (!this.isInRoom(incoming)) return UNKNOWN_PARTICIPANT;
-    const heldBy = this.known.correctionOwners.get(incoming.id);
-    if (heldBy) return heldBy === this.owner.id ? undefined : UNKNOWN_ROOM;
-    this.ensureSession(incoming, incoming.at);
-    this.known.correctionOwners.set(incoming.id, this.owner.id);
-    this.changed.corrections.set(incoming.id, { markId: markIdOf(incoming), ...incoming });
+    const stored = this.known.corrections.get(incoming.id);
+    if (stored && stored.ownerId !== this.owner.id) return UNKNOWN_ROOM;
+    const merged = mergeIfNew<Correction>(stored?.row, incoming, mergeCorrection);
+    if (!merged) return;
+    if (!stored) this.ensureSession(incoming, incoming.at);
+    const row = { markId: markIdOf(merged), ...merged };
+    this.known.corrections.set(row.id, { ownerId: this.owner.id, row });
+    this.changed.corrections.set(row.id, row);
   }
 
   private isInRoom({ participantId, roomId }: MarkKey): boolean {

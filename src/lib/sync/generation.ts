@@ -1,11 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
-import type { Transaction } from '@/lib/database';
+import { runSql, type Transaction } from '@/lib/database';
 
 // A device that meets a new generation pulls from the start and sends again what the server lacks.
 
-export async function renewGeneration(tx: Transaction, ownerId: string): Promise<void> {
-  await tx.ledger.update({ where: { ownerId }, data: { generation: randomUUID() } });
+/** Does nothing if another call has replaced `generation` already. */
+export async function renewGeneration(ownerId: string, generation: string): Promise<void> {
+  await runSql(
+    `UPDATE "Ledger" SET generation = gen_random_uuid()
+      WHERE "ownerId" = $1 AND generation = $2::uuid`,
+    [ownerId, generation],
+  );
 }
 
 /** For every account, after a restore. */

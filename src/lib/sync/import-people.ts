@@ -8,11 +8,12 @@ import {
   TOO_MANY_ROWS_MESSAGE,
   type ImportReply,
   type ImportRequest,
+  type ImportRow,
   type JudgedRow,
   type Participant,
 } from '@qr-attendance/rules';
 
-import { sqlWithin } from '@/lib/database';
+import { sqlWithin, type Transaction } from '@/lib/database';
 import { ApiError } from '@/lib/http';
 
 import { underLedgerLock } from './ledger';
@@ -38,6 +39,25 @@ function newParticipants(roomId: string, rows: JudgedRow[]): Participant[] {
   }));
 }
 
+/** Asks for the file's own IDs alone, since a room may hold any number of people. */
+async function idsAlreadyInRoom(
+  tx: Transaction,
+  ownerId: string,
+  roomId: string,
+  rows: ImportRow[],
+): Promise<string[]> {
+  const wanted = judgeImportRows(rows, []).flatMap((row) =>
+    row.skip ? [] : (row.externalId ?? []),
+  );
+  if (wanted.length === 0) return [];
+  const [{ found }] = await sqlWithin(tx)<{ found: string[] }>(
+    `SELECT coalesce(json_agg("externalId"), '[]') AS found FROM "Participant"
+      WHERE "ownerId" = $1 AND "roomId" = $2::uuid AND "externalId" = ANY($3::text[])`,
+    [ownerId, roomId, wanted],
+  );
+  return found;
+}
+
 /** Adds a spreadsheet's people to a room, once for each `id`. */
 export async function importPeople(
   ownerId: string,
@@ -53,14 +73,7 @@ export async function importPeople(
     if ((await tx.room.count({ where: { id: roomId, ownerId, deletedAt: null } })) === 0)
       throw new ApiError(UNKNOWN_ROOM.status, UNKNOWN_ROOM.code, UNKNOWN_ROOM.message);
 
-    const inRoom = await tx.participant.findMany({
-      where: { ownerId, roomId, externalId: { not: null } },
-      select: { externalId: true },
-    });
-    const judged = judgeImportRows(
-      rows,
-      inRoom.map((person) => person.externalId),
-    );
+    const judged = judgeImportRows(rows, await idsAlreadyInRoom(tx, ownerId, roomId, rows));
     const participants = newParticipants(
       roomId,
       judged.filter((row) => !row.skip),

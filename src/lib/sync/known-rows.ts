@@ -28,7 +28,7 @@ export type KnownRows = {
   takenTokens: Set<string>;
   sessions: Map<string, Stored['sessions']>;
   marks: Map<string, Stored['marks']>;
-  correctionOwners: Map<string, string>;
+  corrections: Map<string, { ownerId: string; row: Stored['corrections'] }>;
   /** Derived once for each session named, stored or not. */
   sessionId: (session: SessionKey) => string;
 };
@@ -42,7 +42,7 @@ type Found = {
   tokens?: { qrToken: string }[];
   sessions?: Stored['sessions'][];
   marks?: Stored['marks'][];
-  corrections?: { id: string; ownerId: string }[];
+  corrections?: (Stored['corrections'] & { ownerId: string })[];
 };
 
 type Keys = Record<
@@ -97,7 +97,7 @@ export async function readKnownRows(
   const statement = new Statement();
   const owned = `"ownerId" = ${statement.bind(ownerId, 'text')}`;
   const parts = [
-    `(SELECT to_json(l) FROM (SELECT generation, revision FROM "Ledger" WHERE ${owned}) l) AS ledger`,
+    `(SELECT to_json(l) FROM (SELECT generation, revision, seal FROM "Ledger" WHERE ${owned}) l) AS ledger`,
   ];
 
   // LIMIT keeps each lookup an index probe, whatever the planner believes of the table's size.
@@ -135,7 +135,12 @@ export async function readKnownRows(
     const participantId = keys.marks.map((mark) => mark.participantId);
     lookUp('marks', 'marks', { sessionId: keys.marks.map(sessionId), participantId }, { only });
   }
-  lookUp('corrections', 'corrections', { id: [...keys.corrections] }, { select: 'id, "ownerId"' });
+  lookUp(
+    'corrections',
+    'corrections',
+    { id: [...keys.corrections] },
+    { select: `"ownerId", ${selectList('corrections')}` },
+  );
   if (changes.some(({ entity }) => entity === 'room'))
     parts.push(
       `(SELECT count(*)::int FROM "Room" WHERE ${owned} AND "deletedAt" IS NULL) AS "liveRooms"`,
@@ -151,7 +156,9 @@ export async function readKnownRows(
     takenTokens: new Set(found.tokens?.map((row) => row.qrToken)),
     sessions: new Map(found.sessions?.map((row) => [sessionKeyOf(row), row])),
     marks: new Map(found.marks?.map((row) => [markKeyOf(row), row])),
-    correctionOwners: new Map(found.corrections?.map((row) => [row.id, row.ownerId])),
+    corrections: new Map(
+      found.corrections?.map(({ ownerId, ...row }) => [row.id, { ownerId, row }]),
+    ),
     sessionId,
   };
 }

@@ -1,10 +1,11 @@
 import { signedOut } from '@/lib/accounts/tokens';
-import { database, runSql, type Transaction } from '@/lib/database';
+import { database, sqlWithin, type RunSql, type Transaction } from '@/lib/database';
 
 /** A point in an account's history. Revisions compare only within one generation. */
-export type Position = { generation: string; revision: number };
+export type Position = { generation: string; revision: number; seal: string | null };
 
-const TRIES = 5;
+// Each lost race is another call's success, so this is far more than a crowd of devices needs.
+const TRIES = 50;
 // Not-null violation (see `writeRows`), unique violation and deadlock.
 const RACE_CODES = ['23502', '23505', '40P01'];
 
@@ -12,7 +13,7 @@ const RACE_CODES = ['23502', '23505', '40P01'];
 export class LedgerMoved extends Error {}
 
 /** Whether another call of this account got in first, or another account took an id or a token. */
-export function lostARace(error: unknown): boolean {
+function lostARace(error: unknown): boolean {
   // The driver's own error, or Prisma's wrapping of it.
   const { code, meta } = error as {
     code?: string;
@@ -22,40 +23,37 @@ export function lostARace(error: unknown): boolean {
   return error instanceof LedgerMoved || RACE_CODES.includes(sqlState ?? '');
 }
 
-/** Where the account stands, or undefined before its first sync. */
-export async function readLedger(ownerId: string): Promise<Position | undefined> {
-  const sql = 'SELECT generation, revision FROM "Ledger" WHERE "ownerId" = $1';
-  const [ledger] = await runSql<Position>(sql, [ownerId]);
+/** Where the account stands, which begins at its first call. In a transaction, this locks it. */
+export async function lockLedger(run: RunSql, ownerId: string): Promise<Position> {
+  const [ledger] = await run<Position>(
+    `INSERT INTO "Ledger" ("ownerId", generation, revision)
+      SELECT id, gen_random_uuid(), 0 FROM "User" WHERE id = $1 FOR KEY SHARE
+      ON CONFLICT ("ownerId") DO UPDATE SET revision = "Ledger".revision
+      RETURNING generation, revision, seal`,
+    [ownerId],
+  );
+  // The account was deleted after the request's token was checked.
+  if (!ledger) throw signedOut();
   return ledger;
 }
 
-async function lockLedger(tx: Transaction, ownerId: string): Promise<Position> {
-  const [ledger] = await tx.$queryRaw<Position[]>`
-    SELECT generation, revision FROM "Ledger" WHERE "ownerId" = ${ownerId} FOR UPDATE`;
-  if (ledger) return ledger;
-  const [created] = await tx.$queryRaw<Position[]>`
-    INSERT INTO "Ledger" ("ownerId", generation, revision)
-    SELECT id, gen_random_uuid(), 0 FROM "User" WHERE id = ${ownerId} FOR KEY SHARE
-    ON CONFLICT ("ownerId") DO UPDATE SET revision = "Ledger".revision
-    RETURNING generation, revision`;
-  // The account was deleted after the request's token was checked.
-  if (!created) throw signedOut();
-  return created;
-}
-
-/**
- * Runs `work` as one transaction under the account's lock. That lock does not keep other accounts
- * from an id or a token, so work that loses such a race runs again, and then sees the winner's row.
- */
-export async function underLedgerLock<Result>(
-  ownerId: string,
-  work: (tx: Transaction, ledger: Position) => Promise<Result>,
-): Promise<Result> {
+/** Runs `work` again when it loses a race. It then sees the winner's rows. */
+export async function untilNotRaced<Result>(work: () => Promise<Result>): Promise<Result> {
   for (let tries = 1; ; tries++) {
     try {
-      return await database().$transaction(async (tx) => work(tx, await lockLedger(tx, ownerId)));
+      return await work();
     } catch (error) {
       if (tries === TRIES || !lostARace(error)) throw error;
     }
   }
+}
+
+/** Runs `work` as one transaction under the account's lock. */
+export function underLedgerLock<Result>(
+  ownerId: string,
+  work: (tx: Transaction, ledger: Position) => Promise<Result>,
+): Promise<Result> {
+  return untilNotRaced(() =>
+    database().$transaction(async (tx) => work(tx, await lockLedger(sqlWithin(tx), ownerId))),
+  );
 }

@@ -1,22 +1,20 @@
 import { readOp, type Change, type OpResult } from '@qr-attendance/rules';
 
-import { runSql, sqlWithin, type RunSql } from '@/lib/database';
+import { runSql } from '@/lib/database';
 
 import { Batch, type Owner } from './batch';
-import { isAhead, revisionSeen } from './cursor';
+import { sawLostHistory, type Cursor } from './cursor';
 import { renewGeneration } from './generation';
 import { readKnownRows } from './known-rows';
-import { LedgerMoved, lostARace, underLedgerLock, type Position } from './ledger';
-import type { Page } from './pull';
+import { LedgerMoved, lockLedger, untilNotRaced, type Position } from './ledger';
 import { invalid } from './refusals';
+import { kinds, type StoredRows } from './tables';
 import { writeRows } from './write-rows';
-
-const MERGED_KINDS = ['rooms', 'participants', 'sessions', 'marks'] as const;
 
 type ReadOp = { id: string; change: Change | string };
 
-/** `page` is there when the caller's pull needs no query. */
-export type Pushed = { results: OpResult[]; ledger: Position; page?: Page };
+/** `rows` took the account from `before` to `after`. */
+export type Pushed = { results: OpResult[]; rows: StoredRows; before: Position; after: Position };
 
 function read(op: unknown): ReadOp {
   const fields: { id?: unknown; entity?: unknown; op?: unknown } = Object(op);
@@ -25,45 +23,33 @@ function read(op: unknown): ReadOp {
   return { id, change: readOp(fields) };
 }
 
-async function mergeAndWrite(
-  run: RunSql,
-  owner: Owner,
-  ops: ReadOp[],
-  cursor: string | null,
-): Promise<Pushed> {
-  const changes = ops.map(({ change }) => change).filter((change) => typeof change !== 'string');
-  const known = await readKnownRows(run, owner.id, changes);
-  const before = known.ledger;
-  if (!before || isAhead(cursor, before)) throw new LedgerMoved();
-
-  const overwritten = MERGED_KINDS.filter((kind) => known[kind].size > 0);
-  const batch = new Batch(owner, known);
-  const results = ops.map(({ id, change }) => {
-    const refusal = typeof change === 'string' ? invalid(change) : batch.apply(change);
-    return { id, status: 200, ...refusal };
-  });
-  const rows = batch.changedRows();
-  const ledger = await writeRows(run, owner.id, before, rows, overwritten);
-
-  if (revisionSeen(cursor, before.generation) < before.revision) return { results, ledger };
-  // A device that was up to date lacks only what it just changed, at most two rows an op.
-  const page = { changes: rows, end: ledger.revision, latest: ledger.revision };
-  return { results, ledger, page };
-}
-
 /**
- * Stores a batch, whole or not at all. The usual call is two statements, of which only the write
- * takes the account's lock. One that loses a race holds the lock across both.
+ * Stores a batch, whole or not at all. It reads with one statement and writes with another, which
+ * fails if the account has moved in between; it then starts again. No lock is held between them,
+ * so a suspended process keeps nobody waiting.
  */
-export async function push(owner: Owner, ops: unknown[], cursor: string | null): Promise<Pushed> {
+export function push(owner: Owner, ops: unknown[], cursor: Cursor | null): Promise<Pushed> {
   const readOps = ops.map(read);
-  try {
-    return await mergeAndWrite(runSql, owner, readOps, cursor);
-  } catch (error) {
-    if (!lostARace(error)) throw error;
-  }
-  return underLedgerLock(owner.id, async (tx, ledger) => {
-    if (isAhead(cursor, ledger)) await renewGeneration(tx, owner.id);
-    return mergeAndWrite(sqlWithin(tx), owner, readOps, cursor);
+  const changes = readOps.map(({ change }) => change).filter((each) => typeof each !== 'string');
+
+  return untilNotRaced(async () => {
+    const known = await readKnownRows(runSql, owner.id, changes);
+    const before = known.ledger ?? (await lockLedger(runSql, owner.id));
+    // What was read is good only for an account that has stored nothing yet.
+    if (!known.ledger && before.revision > 0) throw new LedgerMoved();
+    if (await sawLostHistory(owner.id, cursor, before)) {
+      await renewGeneration(owner.id, before.generation);
+      throw new LedgerMoved();
+    }
+
+    const overwritten = kinds.filter((kind) => known[kind].size > 0);
+    const batch = new Batch(owner, known);
+    const results = readOps.map(({ id, change }) => {
+      const refusal = typeof change === 'string' ? invalid(change) : batch.apply(change);
+      return { id, status: 200, ...refusal };
+    });
+    const rows = batch.changedRows();
+    const after = await writeRows(runSql, owner.id, before, rows, overwritten);
+    return { results, rows, before, after };
   });
 }

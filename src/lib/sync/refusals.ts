@@ -15,6 +15,12 @@ export const UNKNOWN_PARTICIPANT: Refusal = {
   message: 'The server does not have this participant in this room',
 };
 
+export const ROOM_DELETED: Refusal = {
+  status: 410,
+  code: 'room_deleted',
+  message: 'This room has been deleted',
+};
+
 export const ROOM_LIMIT: Refusal = { status: 403, code: 'room_limit', message: ROOM_LIMIT_MESSAGE };
 
 export function invalid(message: string): Refusal {

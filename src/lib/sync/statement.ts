@@ -13,7 +13,7 @@ export class Statement {
 
   /** An array, in which an empty word is null. One joined string is the cheapest to send and parse. */
   bindAll(values: unknown[], type: ColumnType): string {
-    if (type === 'text') return this.bind(values, 'text[]');
+    if (type === 'text' || type === 'json') return this.bind(values, 'text[]');
     const words = `string_to_array(${this.bind(values.join(), 'text')}, ',', '')`;
     return type === 'word' ? words : `${words}::${type}[]`;
   }

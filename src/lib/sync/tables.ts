@@ -1,4 +1,12 @@
-import type { Correction, Mark, Participant, Room, Session } from '@qr-attendance/rules';
+import {
+  rowSchemas,
+  type Correction,
+  type Mark,
+  type Participant,
+  type Room,
+  type Session,
+} from '@qr-attendance/rules';
+import * as z from 'zod';
 
 /** Rows as they are stored and sent: the shared rules' rows with their derived ids. */
 export type Stored = {
@@ -12,69 +20,32 @@ export type Kind = keyof Stored;
 export type StoredRows = { [K in Kind]: Stored[K][] };
 
 /** A `word` is text that has been checked to hold no comma: a day, a stamp, a status or a token. */
-export type ColumnType = 'uuid' | 'boolean' | 'word' | 'text';
+export type ColumnType = 'uuid' | 'boolean' | 'int' | 'word' | 'text' | 'json';
 
-type Table<Row> = {
-  name: string;
-  key: string;
-  columns: Record<keyof Row, ColumnType>;
-};
+type Table = { name: string; key: string; columns: Record<string, ColumnType> };
 
-const lifetime = { createdAt: 'word', updatedAt: 'word' } as const;
-const markKey = { roomId: 'uuid', date: 'word', participantId: 'uuid' } as const;
+function columnType(field: z.core.$ZodType): ColumnType {
+  if (field instanceof z.ZodOptional || field instanceof z.ZodNullable)
+    return columnType(field.unwrap());
+  if (field instanceof z.ZodString) return field.description as ColumnType;
+  if (field instanceof z.ZodEnum) return 'word';
+  if (field instanceof z.ZodBoolean) return 'boolean';
+  return field instanceof z.ZodNumber ? 'int' : 'json';
+}
 
-export const tables: { [K in Kind]: Table<Stored[K]> } = {
-  rooms: {
-    name: '"Room"',
-    key: 'id',
-    columns: {
-      id: 'uuid',
-      ownerId: 'text',
-      name: 'text',
-      description: 'text',
-      ...lifetime,
-      deletedAt: 'word',
-    },
-  },
-  participants: {
-    name: '"Participant"',
-    key: 'id',
-    columns: {
-      id: 'uuid',
-      roomId: 'uuid',
-      name: 'text',
-      externalId: 'text',
-      notes: 'text',
-      qrToken: 'word',
-      active: 'boolean',
-      activeUpdatedAt: 'word',
-      ...lifetime,
-      deletedAt: 'word',
-    },
-  },
-  sessions: {
-    name: '"Session"',
-    key: 'id',
-    columns: { id: 'uuid', roomId: 'uuid', date: 'word', status: 'word', ...lifetime },
-  },
-  marks: {
-    name: '"Mark"',
-    key: '"sessionId", "participantId"',
-    columns: {
-      id: 'uuid',
-      sessionId: 'uuid',
-      ...markKey,
-      status: 'word',
-      method: 'word',
-      markedAt: 'word',
-      updatedAt: 'word',
-    },
-  },
-  corrections: {
-    name: '"Correction"',
-    key: 'id',
-    columns: { id: 'uuid', markId: 'uuid', ...markKey, from: 'word', to: 'word', at: 'word' },
-  },
+function table(name: string, row: z.ZodObject, derived: Table['columns'], key = 'id'): Table {
+  const own = Object.entries(row.shape).map(([column, field]) => [column, columnType(field)]);
+  return { name: `"${name}"`, key, columns: { ...derived, ...Object.fromEntries(own) } };
+}
+
+const { room, participant, session, mark, correction } = rowSchemas;
+
+export const tables: Record<Kind, Table> = {
+  rooms: table('Room', room, { ownerId: 'text' }),
+  participants: table('Participant', participant, {}),
+  sessions: table('Session', session, { id: 'uuid' }),
+  marks: table('Mark', mark, { id: 'uuid', sessionId: 'uuid' }, '"sessionId", "participantId"'),
+  corrections: table('Correction', correction, { markId: 'uuid' }),
 };
 
 /** Parents before their children. */
@@ -86,9 +57,10 @@ export function noRows(): StoredRows {
 
 /** The select list that gives a row as it is sent. A deleted participant's token is stored as null. */
 export function selectList(kind: Kind): string {
-  return Object.keys(tables[kind].columns)
-    .map((column) =>
-      column === 'qrToken' ? `coalesce("qrToken", '') AS "qrToken"` : `"${column}"`,
-    )
+  return Object.entries(tables[kind].columns)
+    .map(([column, type]) => {
+      if (column === 'qrToken') return `coalesce("qrToken", '') AS "qrToken"`;
+      return type === 'json' ? `"${column}"::json` : `"${column}"`;
+    })
     .join(', ');
 }

@@ -1,11 +1,20 @@
+import { randomUUID } from 'node:crypto';
+
 import type { RunSql } from '@/lib/database';
 
 import { LedgerMoved, type Position } from './ledger';
 import { Statement } from './statement';
-import { kinds, tables, type Kind, type StoredRows } from './tables';
+import { kinds, tables, type ColumnType, type Kind, type StoredRows } from './tables';
 
 // If another account has stored the id since it was read, the null fails the whole statement.
 const KEEP_OWNER = `"ownerId" = CASE WHEN t."ownerId" = EXCLUDED."ownerId" THEN t."ownerId" END`;
+
+/** Empty when no row has a value: `unnest` fills a short array with nulls. */
+function valuesOf(rows: Record<string, unknown>[], column: string, type: ColumnType): unknown[] {
+  const values = rows.map((row) => row[column] ?? null);
+  if (values.every((value) => value === null)) return [];
+  return type === 'json' ? values.map((value) => value && JSON.stringify(value)) : values;
+}
 
 function insert(
   statement: Statement,
@@ -16,10 +25,7 @@ function insert(
   const columns = Object.entries(tables[kind].columns).filter(([column]) => column !== 'ownerId');
   const names = columns.map(([column]) => `"${column}"`);
   const arrays = columns.map(([column, type]) =>
-    statement.bindAll(
-      rows.map((row) => row[column]),
-      type,
-    ),
+    statement.bindAll(valuesOf(rows, column, type), type),
   );
   return `INSERT INTO ${tables[kind].name} AS t ("ownerId", revision, ${names})
     SELECT "ownerId", ${statement.bind(lastRevision, 'int')} + ordinality, ${names}
@@ -67,15 +73,18 @@ export async function writeRows(
         WHERE "ownerId" = (SELECT "ownerId" FROM locked) AND ${inDeletedRoom})`);
   }
 
+  const seal = randomUUID();
   const written = await statement.firstRow<object | undefined>(
     run,
     `WITH locked AS (
-      UPDATE "Ledger" SET revision = ${statement.bind(revision, 'int')}
+      UPDATE "Ledger" SET revision = ${statement.bind(revision, 'int')},
+        seal = ${statement.bind(seal, 'uuid')}
       WHERE "ownerId" = ${owner} AND revision = ${statement.bind(ledger.revision, 'int')}
         AND generation = ${statement.bind(ledger.generation, 'uuid')}
-      RETURNING "ownerId"
-    ), ${steps} SELECT * FROM locked`,
+      RETURNING "ownerId", revision, seal
+    ), sealed AS (INSERT INTO "Seal" ("ownerId", revision, seal) SELECT * FROM locked),
+    ${steps} SELECT revision FROM locked`,
   );
   if (!written) throw new LedgerMoved();
-  return { ...ledger, revision };
+  return { ...ledger, revision, seal };
 }

@@ -57,12 +57,7 @@ export function Scanner({
       items={byHand ? list.ids : door.recent}
       keyOf={(id) => id}
       renderRow={(id) => (
-        <MarkRow
-          {...day}
-          participantId={id}
-          guarded={!byHand}
-          onToggle={byHand ? list.keepListed : undefined}
-        />
+        <MarkRow {...day} participantId={id} onToggle={byHand ? list.keepListed : undefined} />
       )}
       empty={
         byHand ? (
@@ -97,7 +92,7 @@ export function Scanner({
       {!listChosen && camera.problem && (
         <CameraTrouble problem={camera.problem} onRetry={camera.retry} />
       )}
-      <SyncBanners steady />
+      <SyncBanners />
       {byHand ? (
         <DayListControls list={list} filters={['all', 'present', 'unseen']} />
       ) : (

@@ -1,4 +1,4 @@
-import { longDay, missingAtFinish, today, type SessionKey } from '@qr-attendance/rules';
+import { longDay, planFinish, today, type SessionKey } from '@qr-attendance/rules';
 
 import { askToConfirm } from '@/components/ui/confirm';
 import { showToast, toastOnSave } from '@/components/ui/toast';
@@ -9,7 +9,7 @@ export async function confirmFinish(
   { store, actions }: Workspace,
   day: SessionKey,
 ): Promise<boolean> {
-  const missing = missingAtFinish(store.view.in(day.roomId).rollCall(day.date), today()).length;
+  const missing = planFinish(store.view.in(day.roomId).rollCall(day.date), today()).absent.length;
   const agreed = await askToConfirm({
     title: `Finish ${longDay(day.date)}?`,
     message: `${missing || 'Nobody'} will be marked absent. You can still correct any mark afterwards.`,

@@ -10,24 +10,31 @@ const LABELS: Record<DayFilter, string> = {
   absent: 'Absent',
   unmarked: 'Not marked',
   unseen: 'Not yet seen',
+  corrections: 'Corrections',
 };
 
-export function DayListControls({
-  list,
-  filters,
-}: {
-  list: DayList;
-  filters: DayFilter[];
-}): ReactElement {
+type Props = { list: DayList; filters: DayFilter[] };
+
+export function DayFilters({ list, filters }: Props): ReactElement {
+  return (
+    <Pills
+      label="Show"
+      options={filters.map((value) => ({
+        value,
+        label: LABELS[value],
+        count: list.countOf(value),
+      }))}
+      value={list.filter}
+      onChange={list.setFilter}
+    />
+  );
+}
+
+export function DayListControls({ list, filters }: Props): ReactElement {
   return (
     <>
       <SearchBox value={list.query} onChange={list.setQuery} />
-      <Pills
-        label="Show"
-        options={filters.map((value) => ({ value, label: LABELS[value] }))}
-        value={list.filter}
-        onChange={list.setFilter}
-      />
+      <DayFilters list={list} filters={filters} />
     </>
   );
 }

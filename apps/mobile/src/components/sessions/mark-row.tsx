@@ -1,18 +1,22 @@
 import {
   displayName,
-  NOBODY_SEEN,
+  isFilledIn,
   timeSeenFrom,
   type Mark,
   type MarkKey,
 } from '@qr-attendance/rules';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/row';
 import { StatusLabel } from '@/components/ui/status-label';
-import { toastOnSave } from '@/components/ui/toast';
-import { useWorkspace } from '@/lib/workspace/hooks';
+import { Tap } from '@/components/ui/tap';
+import { size, space } from '@/constants/theme';
 import { useInRoom } from '@/lib/store/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
+
+import { toastMarkChange } from './toast-mark-change';
 
 const STATUSES = {
   present: { tone: 'green', label: 'Present' },
@@ -20,59 +24,67 @@ const STATUSES = {
   unmarked: { tone: 'grey', label: 'Not marked' },
 } as const;
 
-function howAndWhen({ date, method, markedAt, updatedAt }: Mark): string {
-  const how =
-    method === 'scan'
-      ? 'Scanned'
-      : updatedAt === NOBODY_SEEN
-        ? 'Not seen at Finish'
-        : 'Marked by hand';
-  return `${how}, ${timeSeenFrom(date, markedAt)}`;
+function howAndWhen(mark: Mark): string {
+  const byHand = isFilledIn(mark) ? 'Not seen at Finish' : 'Marked by hand';
+  return `${mark.method === 'scan' ? 'Scanned' : byHand}, ${timeSeenFrom(mark.date, mark.markedAt)}`;
 }
 
 type Props = MarkKey & {
-  /** Among the recent scans only a button toggles: a stray touch while aiming must not. */
-  guarded?: boolean;
+  /** Adds the "Clear mark" button. */
+  clearable?: boolean;
+  /** Called before the row changes its mark. */
   onToggle?: (participantId: string) => void;
 };
 
 /** One person on one day. It follows its own mark, so a scan redraws no other row. */
-export function MarkRow({ roomId, date, participantId, guarded, onToggle }: Props): ReactElement {
-  const { actions } = useWorkspace();
+export function MarkRow({ roomId, date, participantId, clearable, onToggle }: Props): ReactElement {
+  const workspace = useWorkspace();
   const person = useInRoom(roomId, ({ people }) => people.get(participantId));
   const mark = useInRoom(roomId, ({ days }) => days.get(date)?.marks.get(participantId));
+  const belongs = useInRoom(roomId, (room) => room.expectedOn(date).has(participantId));
   const name = displayName(person);
-  const caption = [person?.externalId, mark && howAndWhen(mark)].filter(Boolean).join(' · ');
-  const status = STATUSES[mark?.status ?? 'unmarked'];
-  const next = mark?.status === 'present' ? 'absent' : 'present';
+  const unmarked = belongs ? 'No mark yet' : 'Not in the room that day';
 
-  function toggle(): void {
+  function change(action: 'toggle' | 'clearMark'): void {
     onToggle?.(participantId);
-    void toastOnSave(
-      actions.mark({ roomId, date, participantId }, next, 'manual'),
-      `${name} marked ${next}`,
-    );
+    void toastMarkChange(workspace, workspace.actions[action]({ roomId, date, participantId }));
   }
 
-  return guarded ? (
-    <Row title={name} caption={next === 'present' ? `${status.label} · ${caption}` : caption}>
-      <Button
-        small
-        look="bare"
-        label={`Mark ${next}`}
-        aria-label={`Mark ${next}: ${name}`}
-        onPress={toggle}
-      />
-    </Row>
-  ) : (
+  const row = (
     <Row
       title={name}
-      caption={caption}
+      caption={[person?.externalId, mark ? howAndWhen(mark) : unmarked].filter(Boolean).join(' · ')}
       role="checkbox"
-      aria-checked={next === 'absent'}
-      onPress={toggle}
+      aria-checked={mark?.status === 'present'}
+      onPress={() => change('toggle')}
     >
-      <StatusLabel {...status} />
+      <StatusLabel {...STATUSES[mark?.status ?? 'unmarked']} />
     </Row>
   );
+  if (!clearable) return row;
+  return (
+    <View style={styles.line}>
+      <View style={styles.row}>{row}</View>
+      {mark ? (
+        <Tap
+          aria-label={`Clear mark: ${name}`}
+          onPress={() => change('clearMark')}
+          style={styles.clear}
+        >
+          <AppText kind="label" ink="blue" style={styles.clearWords}>
+            Clear mark
+          </AppText>
+        </Tap>
+      ) : (
+        <View style={styles.clear} />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  row: { flex: 1, marginRight: -space.md },
+  clear: { justifyContent: 'center', marginRight: space.sm, minHeight: size.touch, width: 52 },
+  clearWords: { textAlign: 'center' },
+});

@@ -1,51 +1,74 @@
-import { longDay, type Session } from '@qr-attendance/rules';
+import { longDay, type Correction, type Session } from '@qr-attendance/rules';
 import { router } from 'expo-router';
+import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRoom } from '@/components/rooms/room-context';
-import { SyncBanners } from '@/components/sync/sync-banners';
+import { SyncChip } from '@/components/sync/sync-chip';
+import { SyncNotices } from '@/components/sync/sync-notices';
 import { Button } from '@/components/ui/button';
-import { NumberTiles } from '@/components/ui/number-tiles';
 import { ListPage } from '@/components/ui/page';
-import { useWorkspace } from '@/lib/workspace/hooks';
+import { MessagePanel } from '@/components/ui/panel';
+import { space } from '@/constants/theme';
 import { useDayCounts } from '@/lib/sessions/use-day-counts';
 import { useDayList } from '@/lib/sessions/use-day-list';
 import { useCloseSync } from '@/lib/sync/hooks';
+import { useWorkspace } from '@/lib/workspace/hooks';
 
 import { confirmFinish } from './confirm-finish';
-import { CorrectionLog } from './correction-log';
+import { CorrectionRow } from './correction-row';
 import { DayListControls } from './day-list-controls';
 import { DayPlaceholder } from './day-placeholder';
 import { MarkRow } from './mark-row';
+import { SessionButtons } from './session-buttons';
 
-/** One date's marks. It is also the summary that Finish leads to. */
-export function SessionDetail({ session }: { session: Session }): ReactElement {
+type Props = {
+  session: Session;
+  /** As Finish leads to it: the absent first, and "Done". */
+  summary: boolean;
+};
+
+/** One date's marks and corrections. */
+export function SessionDetail({ session, summary }: Props): ReactElement {
   const { roomId, date, status } = session;
+  const day = { roomId, date };
   const workspace = useWorkspace();
   const room = useRoom();
-  const counts = useDayCounts(session);
-  const list = useDayList(session);
-  const { present, absent, total } = counts;
+  const counts = useDayCounts(day);
+  const list = useDayList(day, true, { absentFirst: summary });
+  const { present, absent, loaded } = counts;
+  const showsLog = list.filter === 'corrections';
+  const sessions = `/room/${roomId}/sessions` as const;
   useCloseSync();
   return (
-    <ListPage
+    <ListPage<string | Correction>
       overline={room.name}
       title={longDay(date)}
       subtitle={
         status === 'open'
           ? 'Left open: reports count it once it is finished'
-          : `Finished: ${present} present, ${absent} absent`
+          : `Finished: ${loaded ? `${present} present, ${absent} absent` : '…'}`
       }
-      closeTo={`/room/${roomId}/sessions`}
+      closeTo={sessions}
       onRefresh={() => workspace.sync.now()}
-      items={list.ids}
-      keyOf={(id) => id}
-      renderRow={(id) => (
-        <MarkRow roomId={roomId} date={date} participantId={id} onToggle={list.keepListed} />
-      )}
-      empty={<DayPlaceholder loading={counts} roomIsEmpty={list.roomIsEmpty} />}
-      after={<CorrectionLog roomId={roomId} date={date} />}
+      columns={showsLog ? ['Name', 'Correction'] : ['Name', 'How and when', 'Status']}
+      items={showsLog ? list.corrections : list.ids}
+      keyOf={(item) => (typeof item === 'string' ? item : item.id)}
+      renderRow={(item) =>
+        typeof item === 'string' ? (
+          <MarkRow {...day} participantId={item} clearable onToggle={list.keepListed} />
+        ) : (
+          <CorrectionRow correction={item} />
+        )
+      }
+      empty={
+        showsLog && loaded ? (
+          <MessagePanel icon={History} title="No corrections" />
+        ) : (
+          <DayPlaceholder loading={counts} roomIsEmpty={list.roomIsEmpty} />
+        )
+      }
       footer={
         <>
           <Button
@@ -54,30 +77,39 @@ export function SessionDetail({ session }: { session: Session }): ReactElement {
             onPress={() => router.replace(`/room/${roomId}/scan?date=${date}`)}
             style={styles.button}
           />
-          {status === 'open' && (
+          {status === 'open' ? (
             <Button
               label="Finish"
-              disabled={!counts.loaded}
-              onPress={() => confirmFinish(workspace, { roomId, date })}
+              disabled={!loaded}
+              onPress={() => confirmFinish(workspace, day)}
               style={styles.button}
             />
+          ) : (
+            summary && (
+              <Button
+                label="Done"
+                onPress={() => router.dismissTo(sessions)}
+                style={styles.button}
+              />
+            )
           )}
         </>
       }
     >
-      <NumberTiles
-        tiles={[
-          { label: 'Present', value: present, tone: 'green' },
-          { label: 'Absent', value: absent, tone: 'red' },
-          { label: 'Not marked', value: Math.max(0, total - present - absent), tone: 'grey' },
-        ]}
+      <SyncNotices />
+      <View style={styles.tools}>
+        <SessionButtons day={day} markCount={loaded ? present + absent : null} />
+        <SyncChip />
+      </View>
+      <DayListControls
+        list={list}
+        filters={['all', 'present', 'absent', 'unmarked', 'corrections']}
       />
-      <SyncBanners steady />
-      <DayListControls list={list} filters={['all', 'present', 'absent', 'unmarked']} />
     </ListPage>
   );
 }
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, justifyContent: 'space-between' },
 });

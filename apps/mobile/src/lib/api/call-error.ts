@@ -1,7 +1,7 @@
 /** An error that our server answered with, or a request that got no answer of ours. */
 export class CallError extends Error {
   constructor(
-    /** The server's code, or `timeout`, `no_connection` or `not_our_server`. */
+    /** The server's code, or `timeout`, `no_connection`, `not_our_server` or `update_app`. */
     readonly code: string,
     message: string,
     readonly reply?: { status: number; body: unknown; retryAfterSeconds?: number },
@@ -11,6 +11,7 @@ export class CallError extends Error {
 }
 
 export const NO_CONNECTION = 'No connection';
+export const UPDATE_THE_APP = 'Update the app';
 export const CONNECT_TO_CONTINUE = 'Connect to the internet to continue';
 
 /** True when our server was not reached, so that nothing is known about the outcome. */

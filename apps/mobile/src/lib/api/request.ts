@@ -1,7 +1,7 @@
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import * as z from 'zod';
 
-import { CallError, NO_CONNECTION } from './call-error';
+import { CallError, NO_CONNECTION, UPDATE_THE_APP } from './call-error';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -10,6 +10,7 @@ export type Call<Reply> = {
   path: string;
   body?: unknown;
   reply: z.ZodType<Reply>;
+  signal?: AbortSignal;
 };
 
 const errorBody = z.object({ code: z.string(), message: z.string() });
@@ -27,6 +28,9 @@ export function readAnswer<Reply>(
   if (status === 200) {
     const parsed = reply.safeParse(data);
     if (parsed.success) return parsed.data;
+    // The outline is our server's, and it holds something that this release does not know.
+    if (parsed.error.issues.every(({ path }) => path.length > 1))
+      throw new CallError('update_app', UPDATE_THE_APP, answer);
   } else {
     const error = errorBody.safeParse(data).data;
     if (error) throw new CallError(error.code, error.message, answer);
@@ -50,6 +54,7 @@ export async function request<Reply>(
       method: call.method ?? 'POST',
       data: call.body,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
+      signal: call.signal,
       timeout: TIMEOUT_MS,
       transitional: { clarifyTimeoutError: true },
       validateStatus: null,

@@ -6,7 +6,7 @@ import {
   type Period,
   type Report,
   type ReportRow,
-  type Tally,
+  type Attendance,
 } from '@qr-attendance/rules';
 
 import { documentOf, drawPages, userText, type PrintDocument, type Progress } from './document';
@@ -36,7 +36,7 @@ function cells(values: (string | number)[]): string {
   return values.map((value) => `<td>${value}</td>`).join('');
 }
 
-function totalCells(tally: Tally): string {
+function totalCells(tally: Attendance): string {
   return cells([tally.sessions, tally.present, tally.absent, percentText(tally)]);
 }
 

@@ -47,9 +47,8 @@ export async function scanCard(
   if (!person.active) return { tone: 'red', title: 'Participant inactive', detail: name };
   try {
     const outcome = await means.actions.mark({ ...day, participantId }, 'present', 'scan');
-    if (outcome === 'unchanged')
-      return { tone: 'amber', title: 'Already marked', detail: name, participantId };
-    const detail = outcome === 'corrected' ? 'Correction: was absent, now present' : 'Present';
+    if (!outcome) return { tone: 'amber', title: 'Already marked', detail: name, participantId };
+    const detail = outcome.from === 'absent' ? 'Correction: was absent, now present' : 'Present';
     return { tone: 'green', title: name, detail, participantId };
   } catch (error) {
     return { tone: 'red', title: 'Not saved', detail: `${name}. ${describeStorageError(error)}` };

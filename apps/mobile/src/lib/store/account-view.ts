@@ -7,7 +7,7 @@ import {
   type SessionKey,
 } from '@qr-attendance/rules';
 
-import { DayView } from './day-view';
+import type { DayView } from './day-view';
 import { RoomView } from './room-view';
 
 /**
@@ -16,6 +16,7 @@ import { RoomView } from './room-view';
  */
 export class AccountView {
   private readonly contents = new Map<string, RoomView>();
+  private readonly names = new Map<string, string>();
   private listed?: Room[];
 
   /** The rooms that are not deleted, oldest first. */
@@ -32,6 +33,11 @@ export class AccountView {
     return view;
   }
 
+  /** Also of a room whose deletion still waits here. */
+  nameOf(roomId: string): string {
+    return this.names.get(roomId) ?? '…';
+  }
+
   isDeleted(roomId: string): boolean {
     return Boolean(this.in(roomId).room?.deletedAt);
   }
@@ -40,9 +46,11 @@ export class AccountView {
     return this.in(roomId).days.get(date);
   }
 
-  /** From here on, the day's marks and corrections are kept rather than passed over. */
-  startDay({ roomId, date }: SessionKey): void {
-    this.in(roomId).days.set(date, new DayView());
+  /** The sessions that are not finished. Only their marks tell whether such a day exists. */
+  unfinishedDays(): SessionKey[] {
+    return [...this.contents.values()].flatMap(({ sessionRows }) =>
+      [...sessionRows.values()].filter(({ status }) => status === 'open'),
+    );
   }
 
   add(change: Change): void {
@@ -52,7 +60,7 @@ export class AccountView {
     if (view.room?.deletedAt) return;
     if (entity === 'participant') view.addParticipant(row);
     else if (entity === 'session') view.addSession(row);
-    else if (entity === 'mark') view.days.get(row.date)?.addMark(row);
+    else if (entity === 'mark') view.addMark(row);
     else view.days.get(row.date)?.addCorrection(row);
   }
 
@@ -60,6 +68,7 @@ export class AccountView {
     const room = mergeIfNew(this.in(incoming.id).room, incoming, mergeRoom);
     if (!room) return;
     if (room.deletedAt) this.contents.delete(room.id);
+    else this.names.set(room.id, room.name);
     this.in(room.id).room = room;
     this.listed = undefined;
   }

@@ -1,30 +1,39 @@
 import {
-  decideFinish,
-  decideMark,
+  carryOut,
   dayOf,
+  decideDeletion,
+  decideFinish,
+  decideMove,
+  intentToClear,
+  intentToMark,
+  intentToToggle,
+  intentToUndo,
+  longDay,
+  PARTICIPANT_TEXTS,
   participantTombstone,
   QR_TOKEN_BYTES,
   qrTokenFrom,
+  ROOM_TEXTS,
   roomTombstone,
   stampAfter,
+  withActivation,
+  withEdits,
   type Change,
+  type Intent,
   type Mark,
+  type MarkChange,
   type MarkKey,
   type Participant,
   type ParticipantForm,
+  type RollCall,
   type RoomForm,
   type SessionKey,
 } from '@qr-attendance/rules';
 
-import type { AccountView } from './account-view';
 import type { LocalStore } from './local-store';
+import type { RoomView } from './room-view';
 
-export type MarkOutcome = 'marked' | 'corrected' | 'unchanged';
-
-function present<Row extends { deletedAt: string | null }>(
-  row: Row | undefined,
-  what: string,
-): Row {
+function living<Row extends { deletedAt: string | null }>(row: Row | undefined, what: string): Row {
   if (!row || row.deletedAt) throw new Error(`This ${what} has been deleted`);
   return row;
 }
@@ -47,12 +56,11 @@ export class Actions {
     return id;
   }
 
-  async editRoom(id: string, form: RoomForm): Promise<void> {
-    await this.store.act((view, now) => {
-      const room = present(view.in(id).room, 'room');
-      return [
-        { entity: 'room', row: { ...room, ...form, updatedAt: stampAfter(now, room.updatedAt) } },
-      ];
+  /** Stamps only the fields that are given and differ, so it undoes no edit made elsewhere. */
+  editRoom(id: string, changed: Partial<RoomForm>): Promise<void> {
+    return this.inRoom(id, ({ room }, now) => {
+      const row = withEdits(ROOM_TEXTS, living(room, 'room'), changed, now);
+      return row ? [{ entity: 'room', row }] : [];
     });
   }
 
@@ -73,21 +81,16 @@ export class Actions {
     return id;
   }
 
-  editParticipant(roomId: string, id: string, form: ParticipantForm): Promise<void> {
-    return this.changePerson(roomId, id, (person, now) => ({
-      ...person,
-      ...form,
-      updatedAt: stampAfter(now, person.updatedAt),
-    }));
+  editParticipant(roomId: string, id: string, changed: Partial<ParticipantForm>): Promise<void> {
+    return this.changePerson(roomId, id, (person, now) =>
+      withEdits(PARTICIPANT_TEXTS, person, changed, now),
+    );
   }
 
-  /** Leaves `updatedAt` alone, so that it does not undo a rename made elsewhere. */
   setActive(roomId: string, id: string, active: boolean): Promise<void> {
-    return this.changePerson(roomId, id, (person, now) => ({
-      ...person,
-      active,
-      activeUpdatedAt: stampAfter(now, person.activeUpdatedAt),
-    }));
+    return this.changePerson(roomId, id, (person, now) =>
+      person.active === active ? null : withActivation(person, active, now, this.today()),
+    );
   }
 
   deleteParticipant(roomId: string, id: string): Promise<void> {
@@ -96,56 +99,102 @@ export class Actions {
     );
   }
 
-  async mark(key: MarkKey, status: Mark['status'], method: Mark['method']): Promise<MarkOutcome> {
-    const { roomId, date, participantId } = key;
-    const changes = await this.inRoom(
-      roomId,
-      (view, now) => {
-        const { session, marks } = view.in(roomId).rollCall(date);
-        const decision = { roomId, date, participantId, status, method };
-        return decideMark(
-          decision,
-          { session, mark: marks.get(participantId) },
-          now,
-          this.store.device.newId,
-        );
-      },
-      key,
+  /** Null when the person already has that status. */
+  async mark(
+    key: MarkKey,
+    status: Mark['status'],
+    method: Mark['method'],
+  ): Promise<MarkChange | null> {
+    const change = await this.changeMark(key, (call, now) =>
+      intentToMark(call, key.participantId, { status, method }, now),
     );
-    if (changes.length === 0) return 'unchanged';
-    return changes.some(({ entity }) => entity === 'correction') ? 'corrected' : 'marked';
+    // They are present whether or not this can be noted.
+    if (!change && status === 'present') await this.store.noteSeen(key).catch(() => {});
+    return change;
   }
 
-  async finish(day: SessionKey): Promise<void> {
-    const today = dayOf(this.store.device.clock());
-    await this.inRoom(
+  toggle(key: MarkKey): Promise<MarkChange | null> {
+    return this.changeMark(key, (call, now) => intentToToggle(call, key.participantId, now));
+  }
+
+  clearMark(key: MarkKey): Promise<MarkChange | null> {
+    return this.changeMark(key, (call) => intentToClear(call, key.participantId));
+  }
+
+  undo(change: MarkChange): Promise<MarkChange | null> {
+    return this.changeMark(change, ({ histories }) =>
+      intentToUndo(histories.get(change.participantId), change),
+    );
+  }
+
+  finish(day: SessionKey): Promise<void> {
+    const decide = (room: RoomView, now: number): Change[] =>
+      decideFinish(room.rollCall(day.date), now, this.today());
+    return this.inRoom(day.roomId, decide, day);
+  }
+
+  deleteSession(day: SessionKey): Promise<void> {
+    return this.inRoom(
       day.roomId,
-      (view, now) => decideFinish(view.in(day.roomId).rollCall(day.date), now, today),
+      (room, now) => decideDeletion(room.rollCall(day.date), now),
       day,
     );
   }
 
-  private async changePerson(
+  changeDate(day: SessionKey, date: string): Promise<void> {
+    const decide = (room: RoomView, now: number): Change[] => {
+      if (!room.sessions.has(day.date)) throw new Error('This session has been deleted');
+      if (room.sessions.has(date)) throw new Error(`${longDay(date)} already has a session`);
+      if (date > this.today()) throw new Error('A session cannot be in the future');
+      return decideMove(room.rollCall(day.date), room.rollCall(date), now, this.store.device.newId);
+    };
+    return this.inRoom(day.roomId, decide, day, { roomId: day.roomId, date });
+  }
+
+  private today(): string {
+    return dayOf(this.store.device.clock());
+  }
+
+  private async changeMark(
+    key: MarkKey,
+    intend: (call: RollCall, now: number) => Intent | null,
+  ): Promise<MarkChange | null> {
+    let made: MarkChange | null = null;
+    const decide = (room: RoomView, now: number): Change[] => {
+      const call = room.rollCall(key.date);
+      const intent = intend(call, now);
+      if (!intent) return [];
+      const { newId } = this.store.device;
+      const { changes, change } = carryOut(call, key.participantId, intent, now, newId);
+      made = change;
+      return changes;
+    };
+    await this.inRoom(key.roomId, decide, key);
+    return made;
+  }
+
+  private changePerson(
     roomId: string,
     id: string,
-    change: (person: Participant, now: number) => Participant,
+    change: (person: Participant, now: number) => Participant | null,
   ): Promise<void> {
-    await this.inRoom(roomId, (view, now) => [
-      {
-        entity: 'participant',
-        row: change(present(view.in(roomId).people.get(id), 'participant'), now),
-      },
-    ]);
+    return this.inRoom(roomId, ({ people }, now) => {
+      const row = change(living(people.get(id), 'participant'), now);
+      return row ? [{ entity: 'participant', row }] : [];
+    });
   }
 
   private inRoom(
     roomId: string,
-    decide: (view: AccountView, now: number) => Change[],
-    day?: SessionKey,
-  ): Promise<Change[]> {
-    return this.store.act((view, now) => {
-      present(view.in(roomId).room, 'room');
-      return decide(view, now);
-    }, day);
+    decide: (room: RoomView, now: number) => Change[],
+    ...days: SessionKey[]
+  ): Promise<void> {
+    return this.store.act(
+      (view, now) => {
+        living(view.in(roomId).room, 'room');
+        return decide(view.in(roomId), now);
+      },
+      ...days,
+    );
   }
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useWorkspace } from '../workspace/hooks';
-import type { LocalState } from './local-store';
+import type { LocalState } from './local-state';
 import type { RoomView } from './room-view';
 import { describeStorageError } from './storage-error';
 

@@ -1,41 +1,37 @@
-import {
-  roomIdOf,
-  sessionKeyOf,
-  stampAfter,
-  type Change,
-  type SessionKey,
-} from '@qr-attendance/rules';
+import { stampAfter, type Change, type MarkKey, type SessionKey } from '@qr-attendance/rules';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { AccountView } from './account-view';
-import { checkFormat } from './format';
-import { Queue, QUEUE_PREFIX, type PendingOp, type Revision } from './queue';
+import type { AccountView } from './account-view';
+import { alertKey, stillHolds, type Alert } from './alerts';
+import {
+  addDays,
+  daysAlwaysLoaded,
+  daysNotLoaded,
+  emptyState,
+  readState,
+  withoutDeletedRooms,
+  type LocalState,
+} from './local-state';
+import { PageWatch } from './page-watch';
+import { QUEUE_PREFIX, type OpRewrite, type PendingOp, type Queue } from './queue';
 import { ServerRows } from './server-rows';
 import type { DeviceStorage, StorageAccess } from './storage-contract';
-import {
-  NEVER_SYNCED,
-  readSyncRecord,
-  SYNC_RECORD_KEY,
-  updateSyncRecord,
-  type SyncRecord,
-} from './sync-record';
-
-// Small enough that even a hundred participants with full notes stay under 1 MB.
-const OPS_PER_ENTRY = 100;
+import { readSyncRecord, SYNC_RECORD_KEY, updateSyncRecord, type SyncRecord } from './sync-record';
 
 export type Device = { storage: DeviceStorage; clock(): number; newId(): string };
 
-/** `view` and `queue` change in place; a new state object says that they did. */
-export type LocalState = { view: AccountView; queue: Queue; record: SyncRecord };
+/** One reply of the server: its rows, the ops that it accepted, and where that leaves the pull. */
+export type Page = {
+  pulledFrom: string | null;
+  pulled: Change[];
+  accepted: PendingOp[];
+  progress: Partial<SyncRecord>;
+};
 
 /** One account's data on this device. Memory follows the storage and never runs ahead of it. */
 export class LocalStore {
-  readonly state = createStore<LocalState>(() => ({
-    view: new AccountView(),
-    queue: new Queue(),
-    record: NEVER_SYNCED,
-  }));
+  readonly state = createStore<LocalState>(emptyState);
   /** Called when there is something to send, or something lost to pull again. */
   onSyncNeeded: () => void = () => {};
   private readonly turn = new Mutex();
@@ -64,6 +60,10 @@ export class LocalStore {
     return this.state.getState().record;
   }
 
+  get alerts(): Alert[] {
+    return this.state.getState().alerts;
+  }
+
   /** The server's time, as well as this device knows it. */
   now(): number {
     return this.device.clock() + this.record.clockOffset;
@@ -78,46 +78,63 @@ export class LocalStore {
     };
   }
 
-  /** Makes the changes that `decide` gives durable, then visible. No other write comes between. */
-  act(decide: (view: AccountView, now: number) => Change[], day?: SessionKey): Promise<Change[]> {
+  /**
+   * Makes the changes that `decide` gives durable, all or none, and then visible. No other write
+   * comes between, and `days` are in memory.
+   */
+  act(decide: (view: AccountView, now: number) => Change[], ...days: SessionKey[]): Promise<void> {
     return this.inTurn(async () => {
-      if (day) await this.loadDays([day]);
+      await this.loadDays(days);
       const changes = decide(this.view, this.now());
-      for (let start = 0; start < changes.length; start += OPS_PER_ENTRY) {
-        await this.append(changes.slice(start, start + OPS_PER_ENTRY));
-      }
-      if (changes.length > 0) this.onSyncNeeded();
-      await this.dropOpsOfDeletedRooms(changes);
-      return changes;
+      if (changes.length === 0) return;
+      const waiting = { createdAt: stampAfter(this.now()), triesBefore: this.record.failedTries };
+      const ops = changes.map((change) => ({ id: this.device.newId(), change, ...waiting }));
+      const append = (access: StorageAccess) => this.queue.append(access, ops);
+      this.queue.apply(await this.device.storage.exclusive(append, { flush: true }));
+      for (const change of changes) this.view.add(change);
+      this.publish();
+      this.onSyncNeeded();
+      // The action is saved, whatever becomes of this.
+      await this.tidy().catch(() => {});
     });
   }
 
+  noteSeen(key: MarkKey): Promise<void> {
+    return this.inTurn(() => this.withServerRows((stored) => stored.noteSeen(key)));
+  }
+
   /**
-   * Stores a pulled page and then its `progress`. False when the stored cursor is no longer
-   * `pulledFrom`, because another tab moved it or damage reset it: the pull must go on from there.
+   * Stores a page's rows, then its progress, and then removes the ops that it accepted. False, with
+   * nothing stored, if another tab has moved the cursor or damage has reset it: the pull must go on
+   * from there.
    */
-  storePage(
-    changes: Change[],
-    pulledFrom: string | null,
-    progress: Partial<SyncRecord>,
-  ): Promise<boolean> {
+  storePage({ pulledFrom, pulled, accepted, progress }: Page): Promise<boolean> {
     return this.inTurn(async () => {
-      let advanced = false;
-      const record = await this.device.storage.exclusive(async (access) => {
-        await this.serverRows(access).merge(changes, (key) => this.queue.latestMark(key));
-        return updateSyncRecord(access, ({ cursor }) =>
-          (advanced = cursor === pulledFrom) ? progress : {},
+      const own = accepted.map(({ change }) => change);
+      const done = new Set(accepted.map(({ id }) => id));
+      const unlessRoomIsGone = withoutDeletedRooms(pulled.concat(own));
+      const watch = new PageWatch(this.view, this.queue, this.record.lastSyncedAt !== null);
+      const outcome = await this.withServerRows(async (stored, access) => {
+        if ((await readSyncRecord(access)).cursor !== pulledFrom) return null;
+        const wentBack = await stored.storePage(pulled, own, watch);
+        // Damage found on the way has reset the cursor, and it must stay so.
+        const record = await updateSyncRecord(access, () => (stored.damaged ? {} : progress));
+        const rewritten = await this.queue.rewrite(access, (op) =>
+          done.has(op.id) ? null : unlessRoomIsGone(op),
         );
+        return { wentBack, record, rewritten, whole: !stored.damaged };
       });
-      if (advanced) {
-        for (const change of changes) this.view.add(change);
-        this.state.setState({ record });
-        await this.dropOpsOfDeletedRooms(changes);
-      } else {
+      if (!outcome?.whole || outcome.wentBack) {
         await this.reload();
+      } else {
+        this.queue.apply(outcome.rewritten);
+        for (const change of pulled) this.view.add(change);
+        const alerts = new Map([...this.alerts, ...watch.alerts].map((a) => [alertKey(a), a]));
+        const news = watch.alerts.length > 0 && { alerts: [...alerts.values()] };
+        await this.tidy({ record: outcome.record, ...news });
       }
-      if (changes.length > 0) this.announce();
-      return advanced;
+      if (pulled.length + accepted.length > 0) this.device.storage.tabs?.announce();
+      return Boolean(outcome?.whole);
     });
   }
 
@@ -129,23 +146,31 @@ export class LocalStore {
     });
   }
 
-  reviseQueue(revision: Revision): Promise<void> {
-    return this.inTurn(() => this.revise(revision));
+  rewriteQueue(rewrite: OpRewrite): Promise<void> {
+    return this.inTurn(() => this.rewrite(rewrite));
   }
 
   /** Takes back ops that the server never accepted, and damaged entries by their keys. */
   discard(isDiscarded: (op: PendingOp) => boolean, unreadableKeys: string[] = []): Promise<void> {
     return this.inTurn(async () => {
       await this.device.storage.exclusive((access) => access.removeMany(unreadableKeys));
-      await this.revise((op) => (isDiscarded(op) ? null : op));
+      await this.rewrite((op) => (isDiscarded(op) ? null : op));
       await this.reload();
+      this.onSyncNeeded();
     });
   }
 
-  readServerRows(): Promise<Change[]> {
-    return this.inTurn(() =>
-      this.device.storage.exclusive((access) => this.serverRows(access).readEverything()),
-    );
+  dismiss(alerts: Alert[]): Promise<void> {
+    return this.inTurn(async () => {
+      this.state.setState({ alerts: await this.alertsWithout(alerts, this.alerts) });
+      this.device.storage.tabs?.announce();
+      this.onSyncNeeded();
+    });
+  }
+
+  /** All of them, or without the marks and corrections. */
+  readServerRows(which: 'readEverything' | 'readRosters' = 'readEverything'): Promise<Change[]> {
+    return this.inTurn(() => this.withServerRows((stored) => stored[which]()));
   }
 
   /** Ends all writing. `erase` says what happens to the account's data on this device. */
@@ -170,61 +195,54 @@ export class LocalStore {
     });
   }
 
-  private announce(): void {
+  private publish(): void {
+    this.state.setState({});
     this.device.storage.tabs?.announce();
   }
 
-  private serverRows(access: StorageAccess): ServerRows {
-    return new ServerRows(access, () => {
+  private withServerRows<T>(
+    work: (stored: ServerRows, access: StorageAccess) => Promise<T>,
+  ): Promise<T> {
+    const onDamage = (): void => {
       this.state.setState({ record: { ...this.record, cursor: null } });
       this.onSyncNeeded();
-    });
+    };
+    return this.device.storage.exclusive((access) =>
+      work(new ServerRows(access, onDamage), access),
+    );
   }
 
-  private async append(changes: Change[]): Promise<void> {
-    const createdAt = stampAfter(this.now());
-    const triesBefore = this.record.failedTries;
-    const ops = changes.map((change) => ({
-      id: this.device.newId(),
-      change,
-      createdAt,
-      triesBefore,
-    }));
-    this.queue.apply(
-      await this.device.storage.exclusive((access) => this.queue.append(access, ops), {
-        flush: true,
-      }),
+  private async rewrite(rewrite: OpRewrite): Promise<void> {
+    const rewritten = await this.device.storage.exclusive((access) =>
+      this.queue.rewrite(access, rewrite),
     );
-    for (const change of changes) this.view.add(change);
-    this.state.setState({});
-    this.announce();
-  }
-
-  private async revise(revision: Revision): Promise<void> {
-    const revised = await this.device.storage.exclusive((access) =>
-      this.queue.revise(access, revision),
-    );
-    if (revised.size === 0) return;
-    this.queue.apply(revised);
-    this.state.setState({});
-    this.announce();
-  }
-
-  private async dropOpsOfDeletedRooms(changes: Change[]): Promise<void> {
-    if (!changes.some(isRoomDeletion)) return;
-    await this.revise((op) =>
-      this.view.isDeleted(roomIdOf(op.change)) && !isRoomDeletion(op.change) ? null : op,
-    );
+    if (rewritten.size === 0) return;
+    this.queue.apply(rewritten);
+    this.publish();
   }
 
   private async loadDays(wanted: SessionKey[]): Promise<void> {
-    const days = wanted.filter((day) => !this.view.day(day));
+    const days = daysNotLoaded(this.view, wanted);
     if (days.length === 0) return;
-    const rows = await this.device.storage.exclusive((access) =>
-      this.serverRows(access).readDays(days),
-    );
-    fill(this.view, days, rows, this.queue);
+    const rows = await this.withServerRows((stored) => stored.readDays(days));
+    addDays(this.state.getState(), days, rows);
     this.state.setState({});
+  }
+
+  /** Shows `news` with the days that it needs, and without the alerts that no longer hold. */
+  private async tidy(news?: Partial<LocalState>): Promise<void> {
+    if (news) this.state.setState(news);
+    await this.loadDays(daysAlwaysLoaded(this.state.getState()));
+    const { view, queue, record, alerts } = this.state.getState();
+    // Partway through a pull, a later page may yet bring an alert's day back.
+    const moot = record.partway ? [] : alerts.filter((each) => !stillHolds(each, view, queue));
+    if (moot.length > 0) this.state.setState({ alerts: await this.alertsWithout(moot, alerts) });
+  }
+
+  private async alertsWithout(removed: Alert[], alerts: Alert[]): Promise<Alert[]> {
+    const keys = new Set(removed.map(alertKey));
+    await this.device.storage.exclusive((access) => access.removeMany([...keys]));
+    return alerts.filter((each) => !keys.has(alertKey(each)));
   }
 
   private async reloadSoon(): Promise<void> {
@@ -238,31 +256,7 @@ export class LocalStore {
   }
 
   private async reload(): Promise<void> {
-    const days = [
-      ...new Map([...this.heldDays].flat().map((day) => [sessionKeyOf(day), day])).values(),
-    ];
-    const { rows, queue, record } = await this.device.storage.exclusive(async (access) => {
-      await checkFormat(access);
-      const stored = this.serverRows(access);
-      return {
-        rows: (await stored.readRosters()).concat(await stored.readDays(days)),
-        queue: await Queue.read(access),
-        record: await readSyncRecord(access),
-      };
-    });
-    const view = new AccountView();
-    fill(view, days, rows, queue);
-    this.state.setState({ view, queue, record });
-    await this.dropOpsOfDeletedRooms(rows.concat(queue.ops().map((op) => op.change)));
+    const held = [...this.heldDays].flat();
+    await this.tidy(await this.withServerRows((stored, access) => readState(access, stored, held)));
   }
-}
-
-export function isRoomDeletion(change: Change): boolean {
-  return change.entity === 'room' && change.row.deletedAt !== null;
-}
-
-function fill(view: AccountView, days: SessionKey[], rows: Change[], queue: Queue): void {
-  for (const day of days) view.startDay(day);
-  for (const change of rows) view.add(change);
-  for (const { change } of queue.ops()) view.add(change);
 }

@@ -1,29 +1,27 @@
 import {
-  correctionRow,
+  isRoomDeletion,
   markKeyOf,
-  markRow,
-  mergeMark,
-  participantRow,
-  roomRow,
-  sessionRow,
+  roomIdOf,
+  storedChange,
   type Mark,
+  type MarkKey,
 } from '@qr-attendance/rules';
 import * as z from 'zod';
 
+import { RoomOps } from './room-ops';
 import type { StorageAccess } from './storage-contract';
 import { readStored } from './stored-json';
 
 export const QUEUE_PREFIX = 'queue/';
+// While this key stands, the entries that end in its name are part of an unfinished action.
+const DRAFT_PREFIX = `${QUEUE_PREFIX}~draft-`;
+
+// Small enough that even a hundred participants with full notes stay under 1 MB.
+const OPS_PER_ENTRY = 100;
 
 const pendingOp = z.object({
   id: z.string(),
-  change: z.discriminatedUnion('entity', [
-    z.object({ entity: z.literal('room'), row: roomRow }),
-    z.object({ entity: z.literal('participant'), row: participantRow }),
-    z.object({ entity: z.literal('session'), row: sessionRow }),
-    z.object({ entity: z.literal('mark'), row: markRow }),
-    z.object({ entity: z.literal('correction'), row: correctionRow }),
-  ]),
+  change: storedChange,
   createdAt: z.string(),
   triesBefore: z.number(),
   /** Set while the op waits for Retry. */
@@ -32,28 +30,41 @@ const pendingOp = z.object({
 const storedEntry = z.array(pendingOp);
 
 export type PendingOp = z.output<typeof pendingOp>;
-/** The op as it should be stored, or null to remove it. */
-export type Revision = (op: PendingOp) => PendingOp | null;
+/** Gives the op as it should be stored, or null to remove it. */
+export type OpRewrite = (op: PendingOp) => PendingOp | null;
 /** Stored values by key; an empty one has been removed. */
 export type Entries = Map<string, PendingOp[]>;
 
+/** Removes what a kill or a full disk left of an action. Gives the keys of the whole ones. */
+async function dropDrafts(access: StorageAccess): Promise<string[]> {
+  const keys = (await access.keys(QUEUE_PREFIX)).sort();
+  const drafts = keys.filter((key) => key.startsWith(DRAFT_PREFIX));
+  const isDrafted = (key: string): boolean =>
+    drafts.some((draft) => key.endsWith(draft.slice(DRAFT_PREFIX.length)));
+  await access.removeMany(keys.filter((key) => isDrafted(key) && !drafts.includes(key)));
+  await access.removeMany(drafts);
+  return keys.filter((key) => !isDrafted(key));
+}
+
 /**
- * The write-ahead log. Each action is one stored value under a key of its own, so appending costs
- * the same however much waits, and two tabs never write to the same key.
+ * The write-ahead log. Each action is stored under keys of its own, so appending costs the same
+ * however much waits, and two tabs never write to the same key.
+ *
+ * The ops of a room whose deletion waits are parked: kept in case the organizer keeps the room
+ * after all, but neither counted nor sent.
  */
 export class Queue {
-  size = 0;
-  refusedCount = 0;
   /** Keys of damaged entries. They are left in place until the organizer discards them. */
   readonly unreadable: string[] = [];
   private readonly entries: Entries = new Map();
-  private readonly marks = new Map<string, Mark[]>();
+  private readonly rooms = new Map<string, RoomOps>();
   private lastNumber = 0;
   private listed?: PendingOp[];
+  private unparked?: PendingOp[];
 
   static async read(access: StorageAccess): Promise<Queue> {
     const queue = new Queue();
-    const keys = (await access.keys(QUEUE_PREFIX)).sort();
+    const keys = await dropDrafts(access);
     const values = await access.getMany(keys);
     keys.forEach((key, position) => {
       const ops = readStored(storedEntry, values[position]);
@@ -64,60 +75,114 @@ export class Queue {
     return queue;
   }
 
-  /** How many different marks wait. */
-  get markCount(): number {
-    return this.marks.size;
+  /** How many ops wait. */
+  get size(): number {
+    return this.total((room) => (room.deletions ? room.deletions : room.size));
   }
 
+  get refusedCount(): number {
+    return this.total((room) => (room.deletions ? 0 : room.refused));
+  }
+
+  /** How many different marks wait. */
+  get markCount(): number {
+    return this.total((room) => (room.deletions ? 0 : room.markCount));
+  }
+
+  /** How many different rooms, people, sessions and marks wait. */
+  get subjectCount(): number {
+    return this.total((room) => (room.deletions ? 1 : room.subjects.size));
+  }
+
+  /** The parked ones too. */
   ops(): PendingOp[] {
     return (this.listed ??= [...this.entries.values()].flat());
   }
 
+  waiting(): PendingOp[] {
+    return (this.unparked ??= this.ops().filter((op) => !this.isParked(op)));
+  }
+
   oldest(): PendingOp | undefined {
-    return this.entries.values().next().value?.[0];
+    for (const ops of this.entries.values()) {
+      const op = ops.find((each) => !this.isParked(each));
+      if (op) return op;
+    }
+    return undefined;
   }
 
-  latestMark(markKey: string): Mark | undefined {
-    return this.marks.get(markKey)?.reduce(mergeMark);
+  touchesRoom(roomId: string): boolean {
+    return Boolean(this.rooms.get(roomId)?.size);
   }
 
-  /** Stores one entry. Pass the result to `apply` once the storage has committed. */
+  deletesRoom(roomId: string): boolean {
+    return Boolean(this.rooms.get(roomId)?.deletions);
+  }
+
+  /** All that waits for one mark, merged. */
+  latestMark(key: MarkKey): Mark | undefined {
+    const room = this.rooms.get(key.roomId);
+    return room?.markCount ? room.latestMark(markKeyOf(key)) : undefined;
+  }
+
+  marksIn(roomId: string): Mark[] {
+    return this.rooms.get(roomId)?.latestMarks() ?? [];
+  }
+
+  /** Stores one action, whole or not at all. Pass the result to `apply` once it has committed. */
   async append(access: StorageAccess, ops: PendingOp[]): Promise<Entries> {
-    const key = `${QUEUE_PREFIX}${String(++this.lastNumber).padStart(12, '0')}-${ops[0].id}`;
-    await access.setMany([[key, JSON.stringify(ops)]]);
-    return new Map([[key, ops]]);
+    const entries: Entries = new Map();
+    for (let start = 0; start < ops.length; start += OPS_PER_ENTRY) {
+      const key = `${QUEUE_PREFIX}${String(++this.lastNumber).padStart(12, '0')}-${ops[0].id}`;
+      entries.set(key, ops.slice(start, start + OPS_PER_ENTRY));
+    }
+    const draft = entries.size > 1 && DRAFT_PREFIX + ops[0].id;
+    if (draft) await access.setMany([[draft, '']]);
+    await access.setMany([...entries].map(([key, part]) => [key, JSON.stringify(part)]));
+    if (draft) await access.removeMany([draft]);
+    return entries;
   }
 
   /** Changes or removes stored ops. Pass the result to `apply` once the storage has committed. */
-  async revise(access: StorageAccess, revision: Revision): Promise<Entries> {
-    const revised: Entries = new Map();
+  async rewrite(access: StorageAccess, rewrite: OpRewrite): Promise<Entries> {
+    const rewritten: Entries = new Map();
     const kept: string[] = [];
     for (const [key, ops] of this.entries) {
-      const next = ops.map(revision);
-      if (next.every((op) => op === null)) revised.set(key, []);
+      const next = ops.map(rewrite);
+      if (next.every((op) => op === null)) rewritten.set(key, []);
       else if (next.some((op, position) => op !== ops[position])) kept.push(key);
     }
-    const emptied = [...revised.keys()];
+    const emptied = [...rewritten.keys()];
     // Start from what is stored: another tab may have sent part of the entry.
     const stored = await access.getMany(kept);
     kept.forEach((key, position) => {
       const ops =
         readStored(storedEntry, stored[position]) ?? (stored[position] && this.entries.get(key));
-      const next = (ops || []).flatMap((op) => revision(op) ?? []);
-      revised.set(key, next);
+      const next = (ops || []).flatMap((op) => rewrite(op) ?? []);
+      rewritten.set(key, next);
       if (next.length === 0) emptied.push(key);
     });
     await access.setMany(
-      [...revised]
+      [...rewritten]
         .filter(([, ops]) => ops.length > 0)
         .map(([key, ops]) => [key, JSON.stringify(ops)]),
     );
     await access.removeMany(emptied);
-    return revised;
+    return rewritten;
   }
 
   apply(entries: Entries): void {
     for (const [key, ops] of entries) this.set(key, ops);
+  }
+
+  private isParked({ change }: PendingOp): boolean {
+    return this.deletesRoom(roomIdOf(change)) && !isRoomDeletion(change);
+  }
+
+  private total(countOf: (room: RoomOps) => number): number {
+    let total = 0;
+    for (const room of this.rooms.values()) total += countOf(room);
+    return total;
   }
 
   private set(key: string, ops: PendingOp[]): void {
@@ -125,17 +190,12 @@ export class Queue {
     for (const op of ops) this.count(op, 1);
     if (ops.length > 0) this.entries.set(key, ops);
     else this.entries.delete(key);
-    this.listed = undefined;
+    this.listed = this.unparked = undefined;
   }
 
-  private count({ change, refusal }: PendingOp, step: 1 | -1): void {
-    this.size += step;
-    if (refusal) this.refusedCount += step;
-    if (change.entity !== 'mark') return;
-    const key = markKeyOf(change.row);
-    const before = this.marks.get(key) ?? [];
-    const after = step > 0 ? [...before, change.row] : before.filter((mark) => mark !== change.row);
-    if (after.length > 0) this.marks.set(key, after);
-    else this.marks.delete(key);
+  private count(op: PendingOp, step: 1 | -1): void {
+    const roomId = roomIdOf(op.change);
+    if (!this.rooms.has(roomId)) this.rooms.set(roomId, new RoomOps());
+    this.rooms.get(roomId)?.count(op, step);
   }
 }

@@ -1,30 +1,43 @@
 import {
   compareByName,
+  compareText,
+  dayExists,
+  expectedOn,
+  foldText,
+  intentToUndo,
   mergeIfNew,
   mergeParticipant,
   mergeSession,
+  type Mark,
+  type MarkChange,
   type Participant,
   type RollCall,
   type Room,
   type Session,
 } from '@qr-attendance/rules';
 
-import type { DayView } from './day-view';
+import { DayView } from './day-view';
+
+type Belonging = { expected: ReadonlySet<string>; outsiders: string[] };
 
 /** One room's contents. Its lists keep their identity until they change. */
 export class RoomView {
   /** Missing while the room's other rows have arrived before it. */
   room?: Room;
   readonly people = new Map<string, Participant>();
-  /** By date. */
+  /** By date: the days that exist. An open one does only once its marks are loaded. */
   readonly sessions = new Map<string, Session>();
+  /** By date: also those that were deleted, or have no mark left. */
+  readonly sessionRows = new Map<string, Session>();
   /** By date: only the days that have been loaded. */
   readonly days = new Map<string, DayView>();
   private readonly idsByToken = new Map<string, string>();
-  private readonly inactiveIds = new Set<string>();
+  private readonly belonging = new Map<string, Belonging>();
   private removedCount = 0;
+  private inactiveCount = 0;
   private everyone?: Participant[];
   private members?: Participant[];
+  private holdersOfName?: Map<string, number>;
   private history?: Session[];
 
   constructor(readonly id: string) {}
@@ -34,7 +47,7 @@ export class RoomView {
   }
 
   get activeCount(): number {
-    return this.people.size - this.inactiveIds.size;
+    return this.people.size - this.inactiveCount;
   }
 
   addParticipant(incoming: Participant): void {
@@ -43,18 +56,35 @@ export class RoomView {
     if (!person) return;
     this.people.set(person.id, person);
     this.removedCount += Number(Boolean(person.deletedAt)) - Number(Boolean(known?.deletedAt));
+    this.inactiveCount += Number(!person.active) - Number(known?.active === false);
     if (known) this.idsByToken.delete(known.qrToken);
     if (!person.deletedAt) this.idsByToken.set(person.qrToken, person.id);
-    if (person.active) this.inactiveIds.delete(person.id);
-    else this.inactiveIds.add(person.id);
-    this.everyone = this.members = undefined;
+    this.everyone = this.members = this.holdersOfName = undefined;
+    this.belonging.clear();
+    for (const [date, day] of this.days) {
+      if (!day.histories.has(person.id)) continue;
+      day.review(person.id);
+      this.reviewSession(date);
+    }
   }
 
   addSession(incoming: Session): void {
-    const session = mergeIfNew(this.sessions.get(incoming.date), incoming, mergeSession);
+    const session = mergeIfNew(this.sessionRows.get(incoming.date), incoming, mergeSession);
     if (!session) return;
-    this.sessions.set(session.date, session);
-    this.history = undefined;
+    this.sessionRows.set(session.date, session);
+    this.reviewSession(session.date);
+  }
+
+  /** From here on, the day's marks and corrections are kept rather than passed over. */
+  startDay(date: string): void {
+    this.days.set(date, new DayView(this.people));
+  }
+
+  addMark(mark: Mark): void {
+    const day = this.days.get(mark.date);
+    if (!day) return;
+    day.addMark(mark);
+    this.reviewSession(mark.date);
   }
 
   holderOf(qrToken: string): Participant | undefined {
@@ -71,25 +101,70 @@ export class RoomView {
     return (this.members ??= this.peopleWithRemoved().slice(0, this.participantCount));
   }
 
+  /** The external ID of someone who shares their name with another in the room. */
+  namesakeId(person: Participant | undefined): string | null {
+    if (!person?.externalId) return null;
+    if (!this.holdersOfName) {
+      this.holdersOfName = new Map();
+      for (const { name } of this.people.values()) {
+        const folded = foldText(name);
+        this.holdersOfName.set(folded, (this.holdersOfName.get(folded) ?? 0) + 1);
+      }
+    }
+    return (this.holdersOfName.get(foldText(person.name)) ?? 0) > 1 ? person.externalId : null;
+  }
+
   /** Newest first. */
   sessionList(): Session[] {
     return (this.history ??= [...this.sessions.values()].sort((a, b) =>
-      a.date < b.date ? 1 : -1,
+      compareText(b.date, a.date),
     ));
   }
 
-  /** The active people, and whoever else has a mark that day. */
+  /** The ids of those who belong to that day. */
+  expectedOn(date: string): ReadonlySet<string> {
+    return this.belongingOn(date).expected;
+  }
+
+  /** Those who belong to that day, and whoever else has a mark. */
   expectedCount(date: string): number {
+    const { expected, outsiders } = this.belongingOn(date);
     const marks = this.days.get(date)?.marks;
-    let count = this.activeCount;
-    for (const id of this.inactiveIds) if (marks?.has(id)) count++;
-    return count;
+    return expected.size + outsiders.filter((id) => marks?.has(id)).length;
+  }
+
+  canUndo(change: MarkChange): boolean {
+    const history = this.days.get(change.date)?.histories.get(change.participantId);
+    return history !== undefined && intentToUndo(history, change) !== null;
   }
 
   rollCall(date: string): RollCall {
     const day = this.days.get(date);
     if (!day) throw new Error(`${date} has not been loaded`);
-    const session = this.sessions.get(date);
-    return { roomId: this.id, date, session, people: this.people.values(), marks: day.marks };
+    const { marks, histories, corrections } = day;
+    const session = this.sessionRows.get(date);
+    return { roomId: this.id, date, session, people: this.people, marks, histories, corrections };
+  }
+
+  private belongingOn(date: string): Belonging {
+    let belonging = this.belonging.get(date);
+    if (!belonging) {
+      const expected = expectedOn(this.people.values(), date);
+      belonging = {
+        expected,
+        outsiders: [...this.people.keys()].filter((id) => !expected.has(id)),
+      };
+      this.belonging.set(date, belonging);
+    }
+    return belonging;
+  }
+
+  private reviewSession(date: string): void {
+    const row = this.sessionRows.get(date);
+    const session = dayExists(row, this.days.get(date)?.marks.size ?? 0) ? row : undefined;
+    if (session === this.sessions.get(date)) return;
+    if (session) this.sessions.set(date, session);
+    else this.sessions.delete(date);
+    this.history = undefined;
   }
 }

@@ -1,15 +1,15 @@
 import {
-  markKeyOf,
+  isRoomDeletion,
   mergeIfNew,
-  mergeMark,
   roomIdOf,
   type Change,
-  type Mark,
   type MarkKey,
   type RowSet,
   type SessionKey,
 } from '@qr-attendance/rules';
 
+import { storeAlerts } from './alerts';
+import type { PageWatch } from './page-watch';
 import type { StorageAccess } from './storage-contract';
 import { updateSyncRecord } from './sync-record';
 import { Table } from './table';
@@ -25,9 +25,6 @@ import {
   type EntityTable,
   type StoredMark,
 } from './tables';
-
-// Keeps the sync record far below 1 MB.
-const MOST_REVERSALS = 2000;
 
 export function changesIn(rows: RowSet): Change[] {
   return [
@@ -56,6 +53,8 @@ export function byTable(changes: Change[]): { spec: EntityTable; rows: AnyRow[] 
 
 /** The device's copy of the server's rows, for the length of one exclusive turn at the storage. */
 export class ServerRows {
+  damaged = false;
+
   constructor(
     private readonly access: StorageAccess,
     private readonly onDamage: () => void,
@@ -76,43 +75,39 @@ export class ServerRows {
     return (await this.readRosters()).concat(await this.readDays(days));
   }
 
-  /** `queuedMark` gives this device's own latest word on a mark, if one is waiting. */
-  async merge(changes: Change[], queuedMark: (key: string) => Mark | undefined): Promise<void> {
-    const groups = byTable(changes);
+  /**
+   * Stores the `pulled` rows in place of the device's copies, and merges in the device's own
+   * changes that the server has `accepted`. True if a copy held more than the server's row does.
+   */
+  async storePage(pulled: Change[], accepted: Change[], watch: PageWatch): Promise<boolean> {
+    const groups = byTable(pulled.concat(accepted));
     const tables = await this.open(groups.map(({ spec }) => spec));
-    const reversals: MarkKey[] = [];
-    groups.forEach(({ spec, rows }, position) => {
+    const own = new Set(accepted.map(({ row }) => row));
+    let wentBack = false;
+    groups.forEach(({ spec: { entity, keyOf, merge }, rows }, position) => {
       const table = tables[position];
       for (const row of rows) {
-        const known = table.get(spec.keyOf(row));
-        const merged = mergeIfNew(known, row, spec.merge);
-        if (!merged) continue;
-        table.put(
-          'method' in merged
-            ? followScan(
-                known as StoredMark | undefined,
-                queuedMark(markKeyOf(merged)),
-                merged,
-                reversals,
-              )
-            : merged,
-        );
+        const known = table.get(keyOf(row));
+        const next = known && own.has(row) ? merge(known, row) : row;
+        wentBack ||= Boolean(known && !own.has(row) && mergeIfNew(row, known, merge));
+        table.put(watch.pass({ entity, row: next } as Change, known));
       }
     });
-    // Before the rows: once they are stored, a reversal can no longer be noticed.
-    if (reversals.length > 0) await this.addReversals(reversals);
+    // Before the rows: once they are stored, what they changed can no longer be noticed.
+    await storeAlerts(this.access, watch.alerts);
     await Table.write(this.access, tables);
-    for (const { entity, row } of changes) {
-      if (entity !== 'room' || !row.deletedAt) continue;
-      await this.access.removeMany(await this.access.keys(roomPrefix(row.id)));
-    }
+    for (const change of pulled.concat(accepted).filter(isRoomDeletion))
+      await this.access.removeMany(await this.access.keys(roomPrefix(roomIdOf(change))));
+    return wentBack;
   }
 
-  private async addReversals(reversals: MarkKey[]): Promise<void> {
-    await updateSyncRecord(this.access, (record) => {
-      const all = new Map([...record.reversals, ...reversals].map((key) => [markKeyOf(key), key]));
-      return { reversals: [...all.values()].slice(-MOST_REVERSALS) };
-    });
+  /** Remembers that a person whom another device marked present was seen here too. */
+  async noteSeen(key: MarkKey): Promise<void> {
+    const [table] = await this.open([dayTables(key)[0]]);
+    const mark = table.get(key.participantId) as StoredMark | undefined;
+    if (!mark || mark.seenHere) return;
+    table.put({ ...mark, seenHere: true } as StoredMark);
+    await Table.write(this.access, [table]);
   }
 
   private async read(specs: EntityTable[]): Promise<Change[]> {
@@ -127,28 +122,10 @@ export class ServerRows {
     if (tables.some((table) => table.damaged)) {
       // The cursor goes first: a blank chunk must never be taken for an up-to-date one.
       await updateSyncRecord(this.access, () => ({ cursor: null }));
+      this.damaged = true;
       this.onDamage();
       await Table.write(this.access, tables);
     }
     return tables;
   }
-}
-
-/** Remembers that this device scanned a present person, and notes it when they turn absent. */
-function followScan(
-  stored: StoredMark | undefined,
-  queued: Mark | undefined,
-  pulled: Mark,
-  reversals: MarkKey[],
-): StoredMark {
-  if (!stored?.scannedHere && queued?.method !== 'scan') return pulled;
-  const ownWordStands = queued && !mergeIfNew(queued, pulled, mergeMark);
-  if (pulled.status === 'absent' && !ownWordStands && queued?.status !== 'absent') {
-    reversals.push({
-      roomId: pulled.roomId,
-      date: pulled.date,
-      participantId: pulled.participantId,
-    });
-  }
-  return { ...pulled, scannedHere: pulled.status === 'present' };
 }

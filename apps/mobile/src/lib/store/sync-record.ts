@@ -8,26 +8,35 @@ export const SYNC_RECORD_KEY = 'sync';
 const syncRecord = z.object({
   cursor: z.string().nullable(),
   generation: z.string().nullable(),
+  /** The last page stored was not the last that the server had. */
+  partway: z.boolean().default(false),
   /** Milliseconds to add to this device's clock to get the server's. */
   clockOffset: z.number(),
   lastSyncedAt: z.string().nullable(),
   /** Only grows. An op's tries are this, less its `triesBefore`, so a failure rewrites no op. */
   failedTries: z.number(),
+  /** Why the last try failed, or null if it did not. */
   lastError: z.string().nullable(),
-  /** This device's scans that a pull turned into absences, until the organizer has seen them. */
-  reversals: z.array(z.object({ roomId: z.string(), date: z.string(), participantId: z.string() })),
+  /** That failure was the device's own, not the link's or the server's. */
+  failedHere: z.boolean().default(false),
 });
 export type SyncRecord = z.output<typeof syncRecord>;
 
 export const NEVER_SYNCED: SyncRecord = {
   cursor: null,
   generation: null,
+  partway: false,
   clockOffset: 0,
   lastSyncedAt: null,
   failedTries: 0,
   lastError: null,
-  reversals: [],
+  failedHere: false,
 };
+
+/** Whether the device holds everything that the server had when they last finished a sync. */
+export function isComplete({ cursor, partway, lastSyncedAt }: SyncRecord): boolean {
+  return cursor !== null && lastSyncedAt !== null && !partway;
+}
 
 export async function readSyncRecord(access: StorageAccess): Promise<SyncRecord> {
   const [value] = await access.getMany([SYNC_RECORD_KEY]);

@@ -7,7 +7,6 @@ export interface TableSpec<Row> {
   name: string;
   rowsPerChunk: number;
   keyOf(row: Row): string;
-  merge(known: Row, incoming: Row): Row;
   encode(row: Row): unknown;
   /** Null when the value is damaged. */
   decode(value: string): Chunk<Row> | null;

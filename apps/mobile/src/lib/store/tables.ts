@@ -1,16 +1,10 @@
 import {
-  correctionRow,
-  markRow,
-  mergeCorrection,
-  mergeMark,
-  mergeParticipant,
-  mergeRoom,
-  mergeSession,
-  participantRow,
-  roomRow,
-  sessionRow,
+  merges,
+  rowSchemas,
   type Change,
+  type Entity,
   type Mark,
+  type RowOf,
   type SessionKey,
 } from '@qr-attendance/rules';
 import * as z from 'zod';
@@ -18,15 +12,16 @@ import * as z from 'zod';
 import { readStored } from './stored-json';
 import type { Chunk, TableSpec } from './table';
 
-// Where and how the server's rows are stored. This is format 1: see docs/sync.md before changing it.
+// Where and how the server's rows are stored. This is the stored format: see docs/sync.md before changing it.
 
-type Entity = Change['entity'];
-type RowOf<Kind extends Entity> = Extract<Change, { entity: Kind }>['row'];
 export type AnyRow = Change['row'];
-export type EntityTable = TableSpec<AnyRow> & { entity: Entity };
+export type EntityTable = TableSpec<AnyRow> & {
+  entity: Entity;
+  merge(known: AnyRow, incoming: AnyRow): AnyRow;
+};
 
-/** `scannedHere` is why this device speaks up when the person turns absent. */
-export type StoredMark = Mark & { scannedHere?: boolean };
+/** `seenHere` is why this device speaks up when the person stops being present. */
+export type StoredMark = Mark & { seenHere?: boolean };
 
 // A row with free text can reach 7 kB, and no value may pass 1 MB.
 const TEXT_ROWS = 100;
@@ -42,43 +37,31 @@ function plain<Row>(row: z.ZodType<Row>): Pick<TableSpec<Row>, 'encode' | 'decod
 }
 
 const byId = ({ id }: { id: string }): string => id;
-const rooms = { ...plain(roomRow), rowsPerChunk: TEXT_ROWS, keyOf: byId, merge: mergeRoom };
-const people = {
-  ...plain(participantRow),
-  rowsPerChunk: TEXT_ROWS,
-  keyOf: byId,
-  merge: mergeParticipant,
-};
-const corrections = {
-  ...plain(correctionRow),
-  rowsPerChunk: SMALL_ROWS,
-  keyOf: byId,
-  merge: mergeCorrection,
-};
-const sessions = {
-  ...plain(sessionRow),
-  rowsPerChunk: SMALL_ROWS,
-  keyOf: ({ date }: SessionKey): string => date,
-  merge: mergeSession,
-};
+const byDate = ({ date }: SessionKey): string => date;
+const rooms = { ...plain(rowSchemas.room), rowsPerChunk: TEXT_ROWS, keyOf: byId };
+const people = { ...plain(rowSchemas.participant), rowsPerChunk: TEXT_ROWS, keyOf: byId };
+const sessions = { ...plain(rowSchemas.session), rowsPerChunk: SMALL_ROWS, keyOf: byDate };
+const corrections = { ...plain(rowSchemas.correction), rowsPerChunk: SMALL_ROWS, keyOf: byId };
 
-const { participantId, status, method, markedAt, updatedAt } = markRow.shape;
+// Marks are most of a store, so each is a tuple, which ends early unless it has a history.
+const { participantId, status, method, markedAt, updatedAt, takenBack, others } =
+  rowSchemas.mark.shape;
 const markChunk = chunkOf(
-  z.tuple([participantId, status, method, markedAt, updatedAt, z.boolean()]),
+  z.tuple([participantId, status, method, markedAt, updatedAt, z.boolean(), takenBack, others]),
 );
 
 function marks({ roomId, date }: SessionKey): Omit<TableSpec<StoredMark>, 'name'> {
   return {
     rowsPerChunk: SMALL_ROWS,
     keyOf: (mark) => mark.participantId,
-    merge: mergeMark,
     encode: (mark) => [
       mark.participantId,
       mark.status,
       mark.method,
       mark.markedAt,
       mark.updatedAt,
-      mark.scannedHere ?? false,
+      mark.seenHere ?? false,
+      ...(mark.takenBack || mark.others ? [mark.takenBack, mark.others] : []),
     ],
     decode(value) {
       const chunk = readStored(markChunk, value);
@@ -93,7 +76,9 @@ function marks({ roomId, date }: SessionKey): Omit<TableSpec<StoredMark>, 'name'
             method: row[2],
             markedAt: row[3],
             updatedAt: row[4],
-            scannedHere: row[5],
+            seenHere: row[5],
+            takenBack: row[6],
+            others: row[7],
           })),
         }
       );
@@ -107,7 +92,7 @@ function table<Kind extends Entity>(
   name: string,
   spec: Omit<TableSpec<RowOf<Kind>>, 'name'>,
 ): EntityTable {
-  return { entity, name, ...spec } as EntityTable;
+  return { entity, name, merge: merges[entity], ...spec } as EntityTable;
 }
 
 export const roomsTable = table('room', 'rooms', rooms);

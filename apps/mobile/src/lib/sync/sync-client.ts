@@ -1,20 +1,21 @@
 import {
-  limits,
-  mergeIfNew,
-  roomIdOf,
+  isRoomDeletion,
+  PROTOCOL,
   syncReply,
   toOp,
-  type Change,
   type SyncReply,
   type SyncRequest,
 } from '@qr-attendance/rules';
 
 import { CallError } from '../api/call-error';
 import { TIMEOUT_MS, type Call } from '../api/request';
-import { isRoomDeletion, type LocalStore } from '../store/local-store';
+import type { LocalStore } from '../store/local-store';
 import type { PendingOp } from '../store/queue';
-import { byTable, changesIn } from '../store/server-rows';
-import type { AnyRow } from '../store/tables';
+import { changesIn } from '../store/server-rows';
+import { sendableOps, Suspects } from './next-batch';
+import { Pace } from './pace';
+import { liftRefusals, noteRefusals } from './refusals';
+import { resendWhatServerLacks } from './resend';
 
 export type Caller = <Reply>(call: Call<Reply>) => Promise<Reply>;
 
@@ -26,20 +27,19 @@ export type Answer = {
   clock: { clockOffset?: number };
 };
 
-/** Deletions free a place for new rooms, and a parent must arrive before what is in it. */
-function sendingRank({ change }: PendingOp): number {
-  if (change.entity === 'room') return isRoomDeletion(change) ? 0 : 1;
-  return change.entity === 'participant' ? 2 : 3;
-}
+/** Thrown at the end of a run in which the server took all but a few ops, and failed on those. */
+export const OP_FAILED = new CallError('op_failed', 'The server failed to store this');
+
+// More than this in one run, and it is the server that is at fault.
+const MOST_FAILING_OPS = 3;
 
 /** Speaks `POST /sync` for one store. When to do so is the scheduler's business. */
 export class SyncClient {
   /** Between 0 and 1 while a pull has more pages to come, and null once it has none. */
   onProgress: (share: number | null) => void = () => {};
-  private batchSize: number = limits.opsPerCall;
-  /** Ids of ops that the server has stored, but whose rows this device may not have pulled yet. */
-  private readonly acknowledged = new Set<string>();
-  private acknowledgedIn?: string;
+  private readonly pace = new Pace();
+  private readonly suspects = new Suspects();
+  private signal?: AbortSignal;
   private pulledRows = 0;
 
   constructor(
@@ -48,124 +48,111 @@ export class SyncClient {
   ) {}
 
   /** Sends and pulls until nothing is left. Throws at the first try that fails. */
-  async run(): Promise<void> {
+  async run(signal?: AbortSignal): Promise<void> {
+    this.signal = signal;
+    this.pace.startRun();
+    this.suspects.startRun();
     let answer: Answer | null = await this.ask();
     while (answer) answer = await this.keep(answer);
+    if (this.suspects.failures > 0) throw OP_FAILED;
+    if (this.store.record.lastError) await this.store.updateRecord(() => ({ lastError: null }));
   }
 
-  /** One request, with the next batch of ops. */
-  async ask(cursor = this.store.record.cursor): Promise<Answer> {
-    const batch = this.sendable()
-      .sort((a, b) => sendingRank(a) - sendingRank(b))
-      .slice(0, this.batchSize);
-    const ops = batch.map(({ id, change }) => toOp(id, change));
-    const sentAt = this.store.device.clock();
-    const reply = await this.send({ ops, cursor, echoMarks: false });
-    const receivedAt = this.store.device.clock();
-    // A reply that waited for a suspended app says nothing about the clock.
-    const prompt = Math.abs(receivedAt - sentAt) <= TIMEOUT_MS;
-    const clock = prompt ? { clockOffset: Date.parse(reply.serverTime) - receivedAt } : {};
-    return { reply, batch, cursor, clock };
+  /** One request. If the server fails on the batch but not without it, an op is under suspicion. */
+  async ask(batch = this.nextBatch(), cursor = this.store.record.cursor): Promise<Answer> {
+    try {
+      return await this.exchange(batch, cursor);
+    } catch (error) {
+      const failed = error instanceof CallError && error.reply?.status === 500;
+      if (!failed || batch.length === 0 || this.suspects.failures >= MOST_FAILING_OPS) throw error;
+      const answer = await this.exchange([], cursor);
+      this.suspects.failed(batch);
+      return answer;
+    }
   }
 
   /** Stores an answer. Gives the next one, or null when nothing is left to send or pull. */
   async keep(answer: Answer): Promise<Answer | null> {
-    const { reply } = answer;
+    const { reply, batch } = answer;
     const { cursor, generation } = this.store.record;
-    if (reply.generation !== this.acknowledgedIn) this.acknowledged.clear();
-    this.acknowledgedIn = reply.generation;
     if (generation !== null && reply.generation !== generation) {
-      await this.resendAfterRestore(reply);
-      return this.ask();
+      const pull = async (from: string): Promise<SyncReply> =>
+        (await this.exchange([], from)).reply;
+      // Deletions that the server had accepted before need no second look.
+      const afterPull = !this.store.queue.ops().some(({ change }) => isRoomDeletion(change));
+      await resendWhatServerLacks(this.store, reply, pull);
+      return this.ask(this.nextBatch({ afterPull }));
     }
-    await this.noteResults(reply);
+    await noteRefusals(this.store, reply.results);
 
-    if (answer.cursor === cursor && (reply.more || this.sendable().length > 0)) {
+    const following = this.nextBatch({ without: batch });
+    if (answer.cursor === cursor && (reply.more || following.length > 0)) {
       // The server works on the next request while this page is stored.
-      const [stored, next] = [this.storePage(answer), this.ask(reply.cursor)];
+      const [stored, next] = [this.storePage(answer), this.ask(following, reply.cursor)];
       await Promise.allSettled([stored, next]);
       return stored.then(() => next);
     }
-    if (!(await this.storePage(answer)) || this.sendable().length > 0) return this.ask();
-    this.batchSize = limits.opsPerCall;
-    return null;
+    if (!(await this.storePage(answer))) return this.ask();
+    const last = this.nextBatch({ afterPull: true });
+    return last.length > 0 ? this.ask(last) : null;
   }
 
-  /** True when the device now holds every row, and so the acknowledged ops have been removed. */
+  private nextBatch({ afterPull = false, without = [] as PendingOp[] } = {}): PendingOp[] {
+    const sent = new Set(without.map(({ id }) => id));
+    const ops = sendableOps(this.store.state.getState(), afterPull);
+    return this.suspects.pick(
+      ops.filter(({ id }) => !sent.has(id)),
+      this.pace.ops,
+    );
+  }
+
+  /** True when the device now holds every row. */
   private async storePage({ reply, batch, cursor, clock }: Answer): Promise<boolean> {
     const pulled = changesIn(reply.changes);
-    // The server holds these or later ones, and was asked not to send them back.
-    const accepted = batch
-      .filter(({ id, change }) => change.entity === 'mark' && this.acknowledged.has(id))
-      .map(({ change }) => change)
-      .filter((change) => !this.store.view.isDeleted(roomIdOf(change)));
-    const advanced = await this.store.storePage(pulled.concat(accepted), cursor, {
+    const accepted = batch.filter((_, index) => reply.results[index].status === 200);
+    const progress = {
       cursor: reply.cursor,
       generation: reply.generation,
-      lastError: null,
+      partway: reply.more,
+      // While an op keeps failing, its reason stays in view.
+      ...(this.store.record.lastError !== OP_FAILED.message && { lastError: null }),
       ...clock,
       ...(!reply.more && { lastSyncedAt: reply.serverTime }),
-    });
+    };
+    const stored = await this.store.storePage({ pulledFrom: cursor, pulled, accepted, progress });
     this.pulledRows = reply.more ? this.pulledRows + pulled.length : 0;
     this.onProgress(reply.more ? this.pulledRows / (this.pulledRows + reply.remaining) : null);
-    if (reply.more || !advanced) return false;
 
-    if (this.acknowledged.size > 0) {
-      await this.store.reviseQueue((op) => (this.acknowledged.has(op.id) ? null : op));
-      this.acknowledged.clear();
-    }
-    return true;
+    // What was refused may have waited for a room's place, or for a suspect.
+    const freed = stored && pulled.some(isRoomDeletion);
+    if (this.suspects.accepted(accepted) || freed) await liftRefusals(this.store);
+    return stored && !reply.more;
   }
 
-  private sendable(): PendingOp[] {
-    return this.store.queue.ops().filter((op) => !op.refusal && !this.acknowledged.has(op.id));
+  private async exchange(batch: PendingOp[], cursor: string | null): Promise<Answer> {
+    const ops = batch.map(({ id, change }) => toOp(id, change));
+    const sentAt = this.store.device.clock();
+    const pageRows = this.pace.rows;
+    const reply = await this.send({ ops, cursor, protocol: PROTOCOL, pageRows, echoMarks: false });
+    const receivedAt = this.store.device.clock();
+    const took = Math.abs(receivedAt - sentAt);
+    this.pace.answeredIn(took, { fullBatch: ops.length >= this.pace.ops, fullPage: reply.more });
+    // A reply that waited for a suspended app says nothing about the clock.
+    const clock =
+      took <= TIMEOUT_MS ? { clockOffset: Date.parse(reply.serverTime) - receivedAt } : {};
+    return { reply, batch, cursor, clock };
   }
 
   private async send(body: SyncRequest): Promise<SyncReply> {
     const reply = syncReply.refine(({ results }) => results.length === body.ops.length);
     try {
-      return await this.call({ path: '/sync', body, reply });
+      return await this.call({ path: '/sync', body, reply, signal: this.signal });
     } catch (error) {
       if (!(error instanceof CallError)) throw error;
       if (error.code === 'room_limit') return reply.parse(error.reply?.body);
-      if (body.ops.length > 0 && (error.code === 'timeout' || error.reply?.status === 413)) {
-        this.batchSize = Math.ceil(body.ops.length / 2);
-      }
+      if (error.code === 'timeout' || [408, 413].includes(error.reply?.status ?? 0))
+        this.pace.tooLarge(body.ops.length);
       throw error;
     }
-  }
-
-  private async noteResults({ results }: SyncReply): Promise<void> {
-    const refusals = new Map<string, PendingOp['refusal']>();
-    for (const { id, status, code = 'invalid', message = 'The server refused this' } of results) {
-      if (status === 200) this.acknowledged.add(id);
-      else refusals.set(id, { code, message });
-    }
-    if (refusals.size === 0) return;
-    await this.store.reviseQueue((op) =>
-      refusals.has(op.id) ? { ...op, refusal: refusals.get(op.id) } : op,
-    );
-  }
-
-  /**
-   * The server was restored from a backup and has answered from the start. Queues the rows that
-   * it lacks. The new generation is stored last, so an interruption only means starting over.
-   */
-  private async resendAfterRestore(first: SyncReply): Promise<void> {
-    const onServer = new Map<string, AnyRow>();
-    for (let page = first; ; page = await this.send({ ops: [], cursor: page.cursor })) {
-      if (page.generation !== first.generation) return;
-      for (const { spec, rows } of byTable(changesIn(page.changes))) {
-        for (const row of rows) onServer.set(spec.name + spec.keyOf(row), row);
-      }
-      if (!page.more) break;
-    }
-    const lacking = byTable(await this.store.readServerRows()).flatMap(({ spec, rows }) =>
-      rows
-        .filter((row) => mergeIfNew(onServer.get(spec.name + spec.keyOf(row)), row, spec.merge))
-        .map((row) => ({ entity: spec.entity, row }) as Change),
-    );
-    await this.store.act(() => lacking);
-    await this.store.updateRecord(() => ({ cursor: null, generation: first.generation }));
   }
 }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { CallError } from '../api/call-error';
 import type { LocalStore } from '../store/local-store';
 import { describeStorageError } from '../store/storage-error';
-import type { SyncClient } from './sync-client';
+import { OP_FAILED, type SyncClient } from './sync-client';
 
 const WATCHED_POLL_MS = 2000;
 const IDLE_POLL_MS = 30_000;
@@ -28,8 +28,10 @@ export class SyncScheduler {
   }));
   private running?: Promise<boolean>;
   private following?: Promise<boolean>;
+  private abort?: AbortController;
   private timer?: ReturnType<typeof setTimeout>;
   private failuresInARow = 0;
+  private askedToWaitMs = 0;
   private watchers = 0;
 
   constructor(
@@ -68,6 +70,13 @@ export class SyncScheduler {
     }));
   }
 
+  /** The organizer's Retry. It gives up on a request that hangs, rather than waiting behind it. */
+  retry(): Promise<boolean> {
+    this.abort?.abort();
+    this.failuresInARow = 0;
+    return this.now();
+  }
+
   stop(): void {
     this.activity.setState({ signedIn: false });
     clearTimeout(this.timer);
@@ -77,34 +86,44 @@ export class SyncScheduler {
     clearTimeout(this.timer);
     const { connected, signedIn } = this.activity.getState();
     if (!connected || !signedIn) return false;
+    const { signal } = (this.abort = new AbortController());
     try {
-      await this.client.run();
+      await this.client.run(signal);
       this.failuresInARow = 0;
-      this.poll(this.watchers > 0 ? WATCHED_POLL_MS : IDLE_POLL_MS);
       return true;
     } catch (error) {
-      await this.countFailure(error);
-      const ceiling = Math.min(LONGEST_BACKOFF_MS, 500 * 2 ** this.failuresInARow);
-      this.poll(ceiling * (0.5 + Math.random() / 2));
+      if (!signal.aborted) await this.countFailure(error);
       return false;
+    } finally {
+      this.poll();
     }
   }
 
   private async countFailure(error: unknown): Promise<void> {
     const { connected, signedIn } = this.activity.getState();
     if (!connected || !signedIn) return;
-    this.failuresInARow++;
-    const lastError = error instanceof CallError ? error.message : describeStorageError(error);
+    // One op that fails is no reason to hold the next scan back.
+    this.failuresInARow = error === OP_FAILED ? 0 : this.failuresInARow + 1;
+    this.askedToWaitMs =
+      1000 * ((error instanceof CallError && error.reply?.retryAfterSeconds) || 0);
+    const failedHere = !(error instanceof CallError);
+    const lastError = failedHere ? describeStorageError(error) : error.message;
     // When the storage itself is what failed, the count in memory has to do.
     await this.store
-      .updateRecord(({ failedTries }) => ({ failedTries: failedTries + 1, lastError }))
+      .updateRecord(({ failedTries }) => ({ failedTries: failedTries + 1, lastError, failedHere }))
       .catch(() => {});
   }
 
-  private poll(delay: number): void {
+  private delay(): number {
+    if (this.failuresInARow === 0) return this.watchers > 0 ? WATCHED_POLL_MS : IDLE_POLL_MS;
+    const ceiling = Math.min(LONGEST_BACKOFF_MS, 500 * 2 ** this.failuresInARow);
+    return Math.max(ceiling * (0.5 + Math.random() / 2), this.askedToWaitMs);
+  }
+
+  private poll(): void {
     const { foreground, signedIn } = this.activity.getState();
     const { size, refusedCount } = this.store.queue;
     if (signedIn && (foreground || size > refusedCount))
-      this.timer = setTimeout(() => void this.now(), delay);
+      this.timer = setTimeout(() => void this.now(), this.delay());
   }
 }

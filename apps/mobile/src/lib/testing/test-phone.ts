@@ -14,11 +14,12 @@ export type Handler = (request: Request) => Promise<Response>;
 
 /** Calls the routes without a socket, and reads their answers as the app does. */
 export function callerOver(handle: Handler, token: string): Caller {
-  return async ({ method = 'POST', path, body, reply }) => {
+  return async ({ method = 'POST', path, body, reply, signal }) => {
     const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' };
     const request = new Request(`http://server.test${path}`, {
       method,
       headers,
+      signal,
       body: JSON.stringify(body),
     });
     const response = await handle(request).catch((error: unknown) => {

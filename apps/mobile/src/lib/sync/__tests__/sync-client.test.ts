@@ -6,7 +6,7 @@ import { renewGenerations } from '../../../../../../src/lib/sync/generation';
 import { CallError } from '../../api/call-error';
 import { TestPhone } from '../../testing/test-phone';
 import { describeChange, hasProblem, problemOf, waitingLabel } from '../queue-status';
-import { liftRefusals } from '../retry';
+import { liftRefusals } from '../refusals';
 import { faults, withStandIn } from './two-phones';
 
 const setUp = withStandIn();
@@ -184,7 +184,7 @@ describe('a third room made offline', () => {
     expect(requests.map(({ ops }) => ops.length)).toEqual([2]);
 
     await a.actions.deleteRoom(second.roomId);
-    await liftRefusals(a.store, a.store.queue.oldest()!);
+    await liftRefusals(a.store);
     await a.client.run();
     expect(a.store.queue.size).toBe(0);
     expect((await api.rooms()).find(({ name }) => name === 'Drama')?.marks).toMatchObject([key]);

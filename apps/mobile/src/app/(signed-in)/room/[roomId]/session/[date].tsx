@@ -7,7 +7,11 @@ import { MissingPage } from '@/components/shell/missing-page';
 import { useInRoom } from '@/lib/store/hooks';
 
 export default function SessionScreen(): ReactElement {
-  const { date } = useLocalSearchParams<{ date: string }>();
+  const { date, summary } = useLocalSearchParams<{ date: string; summary?: string }>();
   const session = useInRoom(useRoom().id, ({ sessions }) => sessions.get(date));
-  return session ? <SessionDetail session={session} /> : <MissingPage what="session" />;
+  return session ? (
+    <SessionDetail key={date} session={session} summary={Boolean(summary)} />
+  ) : (
+    <MissingPage what="session" />
+  );
 }

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Tap } from '@/components/ui/tap';
+import { corner, size, space, tint } from '@/constants/theme';
+import { useSyncStatus } from '@/lib/sync/hooks';
+
+import { LINK_LOOKS, openSyncSheet, queueLook } from './link-look';
+
+/** How sync stands, in one line that never changes its height. It opens the Sync sheet. */
+export function SyncChip(): ReactElement {
+  const status = useSyncStatus();
+  const {
+    tone,
+    icon: Icon,
+    title,
+  } = queueLook(status) ?? { ...LINK_LOOKS[status.link], title: status.brief };
+  return (
+    <Tap onPress={openSyncSheet} style={[styles.chip, { backgroundColor: tint[tone].wash }]}>
+      <Icon aria-hidden color={tint[tone].ink} size={18} />
+      <AppText kind="label" ink={tone} numberOfLines={1} style={styles.words}>
+        {title}
+      </AppText>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    alignItems: 'center',
+    borderRadius: corner.round,
+    flexDirection: 'row',
+    flexShrink: 1,
+    gap: space.sm,
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+  },
+  words: { flexShrink: 1 },
+});
