@@ -11,16 +11,16 @@ export interface Limit {
   period: number;
 }
 
-/** One address's use of one limit. Exact only under `withAddressLock` for that address. */
+/** One address's or account's use of one limit. Exact only under `withAddressLock` for it. */
 export class Attempts {
   private readonly key: { subject: string; kind: string };
 
   constructor(
     private readonly tx: Transaction,
     private readonly limit: Limit,
-    address: string,
+    subject: string,
   ) {
-    this.key = { subject: keyedHash(address), kind: limit.kind };
+    this.key = { subject: keyedHash(subject), kind: limit.kind };
   }
 
   /** How many attempts remain and, once none does, the seconds until one is free. */
@@ -37,8 +37,8 @@ export class Attempts {
   }
 
   /** Gives the attempt's id, by which it can be taken back. */
-  async record(): Promise<string> {
-    const data = { ...this.key, expiresAt: fromNow(this.limit.period) };
+  async record(expiresAt = fromNow(this.limit.period)): Promise<string> {
+    const data = { ...this.key, expiresAt };
     return (await this.tx.attempt.create({ data })).id;
   }
 
@@ -56,8 +56,8 @@ export class Attempts {
   }
 }
 
-export async function forgetAttempts(tx: Transaction, address: string): Promise<void> {
-  await tx.attempt.deleteMany({ where: { subject: keyedHash(address) } });
+export async function forgetAttempts(tx: Transaction, subjects: string[]): Promise<void> {
+  await tx.attempt.deleteMany({ where: { subject: { in: subjects.map(keyedHash) } } });
 }
 
 function describeWait(seconds: number): string {

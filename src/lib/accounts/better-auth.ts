@@ -1,3 +1,5 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+
 import { codeRules, limits } from '@qr-attendance/rules';
 import type { Auth, BetterAuthOptions } from 'better-auth';
 import { prismaAdapter } from 'better-auth/adapters/prisma';
@@ -11,10 +13,12 @@ import { LOGIN_LIFETIME, SECOND } from './durations';
 import { keyedHash } from './keyed-hash';
 
 /**
- * Slow steps, done before the transaction began. The embedded database runs one transaction at a
- * time, so hashing a password or sending mail inside one would hold up everybody's sync.
+ * The transaction of one use of Better Auth, and the slow steps that were done before it began.
+ * The embedded database runs one transaction at a time, so hashing a password or sending mail
+ * inside one would hold up everybody's sync.
  */
-interface Prepared {
+interface Scope {
+  tx: Transaction;
   /** The hash of the password to store. */
   newHash?: string;
   /** The stored hash that the caller's password was found to match. */
@@ -27,20 +31,25 @@ type Options = BetterAuthOptions & {
   plugins: [ReturnType<typeof bearer>, ReturnType<typeof emailOTP>];
 };
 
-function required(value: string | undefined): string {
+const scopes = new AsyncLocalStorage<Scope>();
+
+function required<Value>(value: Value | undefined): Value {
   if (!value) throw new Error('Better Auth asked for a value that was not prepared');
   return value;
 }
 
-/** Better Auth, working inside `tx`. Its handler is never mounted: only our routes reach it. */
-export function authWithin(tx: Transaction, prepared: Prepared = {}): Auth<Options> {
+const scope = (): Scope => required(scopes.getStore());
+
+/** Its handler is never mounted: only our routes reach it. */
+function buildAuth(secret: string): Auth<Options> {
   const hash = async (value: string): Promise<string> => keyedHash(value);
+  const callersTransaction = new Proxy({}, { get: (_, model) => Reflect.get(scope().tx, model) });
 
   return betterAuth<Options>({
     // Only links would use this, and we send none.
     baseURL: 'http://localhost',
-    secret: signingSecret(),
-    database: prismaAdapter(tx, { provider: 'postgresql' }),
+    secret,
+    database: prismaAdapter(callersTransaction, { provider: 'postgresql' }),
     logger: { level: 'error' },
     telemetry: { enabled: false },
     // It would ask for the OAuth columns, which nothing here writes.
@@ -52,11 +61,12 @@ export function authWithin(tx: Transaction, prepared: Prepared = {}): Auth<Optio
     emailAndPassword: {
       enabled: true,
       minPasswordLength: limits.passwordMin,
-      maxPasswordLength: limits.passwordMax,
+      // It counts UTF-16 units, of which a character may take two.
+      maxPasswordLength: 2 * limits.passwordMax,
       revokeSessionsOnPasswordReset: true,
       password: {
-        hash: async () => required(prepared.newHash),
-        verify: async (stored) => stored.hash === prepared.provenHash,
+        hash: async () => required(scope().newHash),
+        verify: async (stored) => stored.hash === scope().provenHash,
       },
     },
     plugins: [
@@ -65,9 +75,25 @@ export function authWithin(tx: Transaction, prepared: Prepared = {}): Auth<Optio
         expiresIn: codeRules.lifetimeMinutes * 60,
         allowedAttempts: codeRules.tries,
         storeOTP: { hash },
-        generateOTP: () => required(prepared.code),
-        sendVerificationOTP: () => Promise.reject(new Error('Codes are sent by sendMail')),
+        changeEmail: { enabled: true },
+        generateOTP: () => scope().code,
+        // It would swallow a failure, so the code has been mailed before it is stored.
+        sendVerificationOTP: async () => {},
       }),
     ],
+  });
+}
+
+let built: { secret: string; auth: Auth<Options> } | undefined;
+
+/** Lends Better Auth to `work`. All that it reads and writes goes through the scope's transaction. */
+export function withAuth<Result>(
+  given: Scope,
+  work: (auth: Auth<Options>) => Promise<Result>,
+): Promise<Result> {
+  return scopes.run(given, () => {
+    const secret = signingSecret();
+    if (built?.secret !== secret) built = { secret, auth: buildAuth(secret) };
+    return work(built.auth);
   });
 }

@@ -30,7 +30,7 @@ export async function limitNetwork(
   const address =
     getIP(request, { advanced: { ipAddress: { ipAddressHeaders: [ADDRESS_HEADER] } } }) ?? given;
 
-  await withAddressLock(address, async (tx) => {
+  await withAddressLock([address], async (tx) => {
     const attempts = new Attempts(tx, networkLimits[action], address);
     const { wait } = await attempts.standing();
     if (wait) throw limitReached('too_many_tries', 'Too many requests from this network', wait);

@@ -1,16 +1,22 @@
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
 
 import { database, type Transaction } from '@/lib/database';
-import type { ApiError } from '@/lib/http';
+import { ApiError } from '@/lib/http';
 
 import { withAddressLock } from './address-lock';
 import { Attempts, limitReached, type Limit } from './attempts';
 import { MINUTE } from './durations';
+import { authAddress } from './users';
 
 export const wrongPasswords: Limit = { kind: 'wrong-password', max: 10, period: 15 * MINUTE };
 
+export function wrongPassword(): ApiError {
+  return new ApiError(403, 'wrong_password', 'Wrong password');
+}
+
 async function storedHash(tx: Transaction, email: string): Promise<string | undefined> {
-  return (await tx.credential.findFirst({ where: { user: { email } } }))?.password;
+  const where = { user: { email: authAddress(email) } };
+  return (await tx.credential.findFirst({ where }))?.password;
 }
 
 async function triesLeft(attempts: Attempts): Promise<number> {
@@ -40,7 +46,7 @@ export async function withPassword<Result>(
   await triesLeft(new Attempts(database(), wrongPasswords, email));
   const provenHash = await matchingHash(email, password);
 
-  return withAddressLock<Result>(email, async (tx) => {
+  return withAddressLock<Result>([email], async (tx) => {
     const attempts = new Attempts(tx, wrongPasswords, email);
     const left = await triesLeft(attempts);
     // The password may have been reset while it was being hashed.

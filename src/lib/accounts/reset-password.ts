@@ -1,47 +1,39 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import type { Delivery, ResetConfirmForm } from '@qr-attendance/rules';
 import { hashPassword } from 'better-auth/crypto';
 
-import { codeMessage } from '@/lib/mail/code-message';
-import { mailDelivery, sendMail } from '@/lib/mail/send-mail';
+import { database } from '@/lib/database';
+import { codeMessage } from '@/lib/mail/messages';
+import { rehearseMail, sendMail } from '@/lib/mail/send-mail';
 
-import { withAddressLock } from './address-lock';
 import { Attempts } from './attempts';
-import { authWithin } from './better-auth';
-import { newCode, reserveCode, storeCode, tryCode } from './codes';
+import { withAuth } from './better-auth';
+import { sendCode, storeFor, tryCode, withCodeLock, type CodeOwner } from './codes';
 import { wrongPasswords } from './password-check';
-import { userByEmail } from './users';
-
-// Long enough to cover the work of composing a message, which only a real account causes.
-const REPLY_DELAY_MS = 250;
+import { authAddress, userByEmail } from './users';
 
 /**
  * An address without an account gets a code too, which is never sent, so that this answer and all
- * later ones are the same for both. For that reason it neither waits for the mail nor reports on it.
+ * later ones are the same for both.
  */
-export async function requestReset(email: string): Promise<Delivery> {
-  const delay = sleep(REPLY_DELAY_MS);
-  const code = newCode();
-  const user = await withAddressLock(email, async (tx) => {
-    await reserveCode(tx, 'reset', email);
-    await storeCode(tx, 'reset', email, code);
-    return userByEmail(tx, email);
-  });
-  if (user) void sendMail(codeMessage('reset', user, code));
-  await delay;
-  return mailDelivery();
+export function requestReset(email: string): Promise<Delivery> {
+  async function deliver(code: string): Promise<boolean> {
+    const user = await userByEmail(database(), email);
+    return user ? sendMail(codeMessage('reset', user, code)) : rehearseMail();
+  }
+  return sendCode({ purpose: 'reset', email }, { deliver, store: storeFor('reset', email) });
 }
 
 export async function resetPassword({ email, code, password }: ResetConfirmForm): Promise<void> {
   const newHash = await hashPassword(password);
-  await withAddressLock(email, async (tx) => {
-    const refusal = await tryCode(tx, 'reset', email, () =>
-      authWithin(tx, { newHash }).api.resetPasswordEmailOTP({
-        body: { email, otp: code, password },
-      }),
+  const owner: CodeOwner = { purpose: 'reset', email };
+  const body = { email: authAddress(email), otp: code, password };
+
+  await withCodeLock(owner, async (tx) => {
+    const refusal = await tryCode(tx, owner, () =>
+      withAuth({ tx, newHash }, ({ api }) => api.resetPasswordEmailOTP({ body })),
     );
-    if (!refusal) await new Attempts(tx, wrongPasswords, email).clear();
-    return refusal;
+    if (refusal) return refusal;
+    await new Attempts(tx, wrongPasswords, email).clear();
+    await tx.addressChange.deleteMany({ where: { user: { email: body.email } } });
   });
 }

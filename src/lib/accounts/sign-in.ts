@@ -5,36 +5,40 @@ import type { Transaction } from '@/lib/database';
 import { ApiError } from '@/lib/http';
 
 import { withAddressLock } from './address-lock';
-import { authWithin } from './better-auth';
+import { withAuth } from './better-auth';
+import { forgetCodes } from './codes';
 import { withPassword } from './password-check';
-import { signToken } from './tokens';
-import { userByEmail } from './users';
+import { issuedToken } from './tokens';
+import { authAddress, refuseIfTaken, toUser } from './users';
 
-async function signedIn(
-  tx: Transaction,
-  email: string,
-  token: string | null,
-): Promise<SignedInReply> {
-  const user = await userByEmail(tx, email);
-  if (!token || !user) throw new Error('Better Auth signed nobody in');
-  return { token: signToken(token), user };
+type NewLogin = { headers: Headers; response: { user: { id: string } } };
+
+async function signedIn(tx: Transaction, login: NewLogin): Promise<SignedInReply> {
+  const user = await tx.user.findUniqueOrThrow({ where: { id: login.response.user.id } });
+  return { token: issuedToken(login), user: toUser(user) };
 }
 
 export async function register(form: RegisterForm): Promise<SignedInReply> {
   const newHash = await hashPassword(form.password);
-  return withAddressLock<SignedInReply>(form.email, async (tx) => {
-    if (await userByEmail(tx, form.email)) {
-      throw new ApiError(409, 'email_taken', 'This e-mail address already has an account');
-    }
-    const { token } = await authWithin(tx, { newHash }).api.signUpEmail({ body: form });
-    return signedIn(tx, form.email, token);
+  const body = { ...form, email: authAddress(form.email) };
+  return withAddressLock<SignedInReply>([form.email], async (tx) => {
+    await refuseIfTaken(tx, form.email);
+    // A reset that was asked for before the account existed sent nothing.
+    await forgetCodes(tx, form.email);
+    const login = await withAuth({ tx, newHash }, ({ api }) =>
+      api.signUpEmail({ body, returnHeaders: true }),
+    );
+    return signedIn(tx, login);
   });
 }
 
 export async function signIn(form: SignInForm): Promise<SignedInReply> {
   const refusal = new ApiError(401, 'wrong_credentials', 'Wrong e-mail or password');
+  const body = { ...form, email: authAddress(form.email) };
   return withPassword(form, refusal, async (tx, provenHash) => {
-    const { token } = await authWithin(tx, { provenHash }).api.signInEmail({ body: form });
-    return signedIn(tx, form.email, token);
+    const login = await withAuth({ tx, provenHash }, ({ api }) =>
+      api.signInEmail({ body, returnHeaders: true }),
+    );
+    return signedIn(tx, login);
   });
 }

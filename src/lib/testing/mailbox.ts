@@ -14,9 +14,11 @@ export interface ReceivedMail extends ParsedMail {
 export interface Mailbox {
   /** `127.0.0.1:port`. */
   host: string;
-  /** Whether it takes messages, turns them away, or never answers. */
-  behaviour: 'accept' | 'refuse' | 'hang';
+  /** Whether it takes messages, turns them away, never answers them, or turns connections away. */
+  behaviour: 'accept' | 'refuse' | 'hang' | 'closed';
   received: ReceivedMail[];
+  /** For each message left unanswered, a way to turn it away after all. */
+  hanging: (() => void)[];
   to: (address: string) => ReceivedMail[];
   close: () => Promise<void>;
 }
@@ -28,9 +30,12 @@ export async function openMailbox(options: SMTPServerOptions = {}): Promise<Mail
     hideSTARTTLS: true,
     disableReverseLookup: true,
     closeTimeout: 100,
+    onConnect: (_session, done) =>
+      done(mailbox.behaviour === 'closed' ? new Error('Not in service') : undefined),
     onData(stream, session, done): void {
       simpleParser(stream).then((mail) => {
-        if (mailbox.behaviour === 'hang') return;
+        if (mailbox.behaviour === 'hang')
+          return mailbox.hanging.push(() => done(new Error('Late')));
         if (mailbox.behaviour === 'refuse') return done(new Error('Not accepted'));
         mailbox.received.push({
           ...mail,
@@ -51,6 +56,7 @@ export async function openMailbox(options: SMTPServerOptions = {}): Promise<Mail
     host: `127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     behaviour: 'accept',
     received: [],
+    hanging: [],
     to: (address) => mailbox.received.filter((mail) => mail.recipients.includes(address)),
     close: () => new Promise((resolve) => server.close(resolve)),
   };

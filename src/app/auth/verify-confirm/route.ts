@@ -1,10 +1,10 @@
-import { confirmEmailForm } from '@qr-attendance/rules';
+import { codeForm } from '@qr-attendance/rules';
 
 import { confirmEmail, requireUser } from '@/lib/accounts';
 import { readBody, route } from '@/lib/http';
 
 export const POST = route(async (request) => {
   const user = await requireUser(request);
-  const { code } = await readBody(request, confirmEmailForm);
+  const { code } = await readBody(request, codeForm);
   return { user: await confirmEmail(user, code) };
 });

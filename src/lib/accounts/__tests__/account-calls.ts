@@ -1,6 +1,9 @@
 import type { User } from '@qr-attendance/rules';
 import { afterEach, vi } from 'vitest';
 
+import { POST as accountStatus } from '@/app/auth/account-status/route';
+import { POST as changeEmailConfirm } from '@/app/auth/change-email-confirm/route';
+import { POST as changeEmail } from '@/app/auth/change-email/route';
 import { POST as changePassword } from '@/app/auth/change-password/route';
 import { POST as login } from '@/app/auth/login/route';
 import { POST as logout } from '@/app/auth/logout/route';
@@ -12,6 +15,9 @@ import { POST as verifyRequest } from '@/app/auth/verify-request/route';
 import { DELETE as deleteMe, GET as me } from '@/app/me/route';
 
 const handlers = {
+  accountStatus,
+  changeEmail,
+  changeEmailConfirm,
   changePassword,
   deleteMe,
   login,
@@ -27,7 +33,14 @@ const handlers = {
 export interface Answer {
   status: number;
   retryAfter: number | null;
-  body: { token: string; user: User; code?: string; message?: string; triesLeft?: number };
+  body: {
+    token: string;
+    user: User;
+    code?: string;
+    message?: string;
+    triesLeft?: number;
+    codeSent?: boolean;
+  };
 }
 
 export async function call(
@@ -59,7 +72,7 @@ export function inParallel(count: number, send: (n: number) => Promise<Answer>):
 }
 
 /** How many answers had each error code, with `ok` for success. */
-export function tally(answers: Answer[]): Record<string, number> {
+export function countByCode(answers: Answer[]): Record<string, number> {
   const counts: Record<string, number> = {};
   for (const { body } of answers) counts[body.code ?? 'ok'] = (counts[body.code ?? 'ok'] ?? 0) + 1;
   return counts;

@@ -8,8 +8,8 @@ import { otherThan } from '@/lib/testing/mailbox';
 
 import { newCode } from '../codes';
 import { DAY, MINUTE, SECOND } from '../durations';
-import { advanceClock, ana, call, inParallel, registered, tally } from './account-calls';
-import { codeFrom, mailbox, withMailbox } from './with-mailbox';
+import { advanceClock, ana, call, inParallel, registered, countByCode } from './account-calls';
+import { codeFrom, mailbox, muteMailFailures, withMailbox } from './with-mailbox';
 
 withFreshDatabase();
 withMailbox();
@@ -43,13 +43,19 @@ describe('a code', () => {
   it('may hold spaces, and a malformed one costs no try', async () => {
     const code = await codeFrom(request);
     const answers = await inParallel(6, () => confirm(code.slice(1)));
-    expect(tally(answers)).toEqual({ invalid: 6 });
+    expect(countByCode(answers)).toEqual({ invalid: 6 });
     expect((await confirm(` ${code.slice(0, 3)} ${code.slice(3)} `)).status).toBe(200);
+  });
+
+  it('may be written in another script', async () => {
+    const code = await codeFrom(request);
+    const devanagari = code.replace(/\d/g, (digit) => '०१२३४५६७८९'[Number(digit)]);
+    expect((await confirm(devanagari)).status).toBe(200);
   });
 
   it('succeeds when it is sent again, in parallel or after a lost reply', async () => {
     const code = await codeFrom(request);
-    expect(tally(await inParallel(5, () => confirm(code)))).toEqual({ ok: 5 });
+    expect(countByCode(await inParallel(5, () => confirm(code)))).toEqual({ ok: 5 });
     advanceClock(11 * MINUTE);
     expect((await confirm(code)).body.user.emailVerified).toBe(true);
   });
@@ -63,7 +69,7 @@ describe('a code', () => {
   it('is expired after that, however often it is tried', async () => {
     const code = await codeFrom(request);
     advanceClock(10 * MINUTE + SECOND);
-    expect(tally(await inParallel(7, () => confirm(code)))).toEqual({ code_expired: 7 });
+    expect(countByCode(await inParallel(7, () => confirm(code)))).toEqual({ code_expired: 7 });
   });
 
   it('counts down its tries and stays void from the fifth, until a new code', async () => {
@@ -82,7 +88,7 @@ describe('a code', () => {
   it('is judged five times however many tries come at once', async () => {
     const code = await codeFrom(request);
     const answers = await inParallel(30, () => confirm(otherThan(code)));
-    expect(tally(answers)).toEqual({ code_incorrect: 4, code_void: 26 });
+    expect(countByCode(answers)).toEqual({ code_incorrect: 4, code_void: 26 });
   });
 
   it('is not hindered by a wrong try at the same moment', async () => {
@@ -122,7 +128,12 @@ describe('resending', () => {
     expect(await request()).toEqual({
       status: 429,
       retryAfter: 42,
-      body: { code: 'resend_wait', message: 'Wait 60 s to resend', delivery: 'smtp' },
+      body: {
+        code: 'resend_wait',
+        message: 'Wait 60 s to resend',
+        delivery: 'smtp',
+        codeSent: true,
+      },
     });
     advanceClock(42 * SECOND);
     const fresh = await codeFrom(request);
@@ -130,8 +141,26 @@ describe('resending', () => {
     expect((await confirm(fresh)).status).toBe(200);
   });
 
+  it('claims no code while the mail is on its way, though an older one works', async () => {
+    muteMailFailures();
+    const old = await codeFrom(request);
+    advanceClock(MINUTE);
+    mailbox.behaviour = 'hang';
+    const both = [request(), request()];
+    expect((await Promise.race(both)).body).toMatchObject({ code: 'resend_wait', codeSent: false });
+    (await vi.waitUntil(() => mailbox.hanging.pop(), 5000))();
+    expect(countByCode(await Promise.all(both))).toEqual({ resend_wait: 1, mail_failed: 1 });
+    expect((await confirm(old)).status).toBe(200);
+  });
+
+  it('claims no code once it is void', async () => {
+    const code = await codeFrom(request);
+    await inParallel(5, () => confirm(otherThan(code)));
+    expect((await request()).body).toMatchObject({ code: 'resend_wait', codeSent: false });
+  });
+
   it('sends one message for parallel requests', async () => {
-    expect(tally(await inParallel(12, request))).toEqual({ ok: 1, resend_wait: 11 });
+    expect(countByCode(await inParallel(12, request))).toEqual({ ok: 1, resend_wait: 11 });
     expect(mailbox.received).toHaveLength(1);
     expect((await confirm(mailbox.received[0].code)).status).toBe(200);
   });
@@ -156,7 +185,7 @@ describe('resending', () => {
 });
 
 describe('mail that cannot be sent', () => {
-  beforeEach(() => vi.spyOn(console, 'error').mockImplementation(() => {}).mockRestore);
+  beforeEach(muteMailFailures);
 
   it("costs no wait and none of the day's codes", async () => {
     mailbox.behaviour = 'refuse';
@@ -178,9 +207,14 @@ describe('mail that cannot be sent', () => {
   });
 });
 
-it.each(['verifyRequest', 'verifyConfirm', 'changePassword', 'deleteMe', 'logout'] as const)(
-  '%s needs a token',
-  async (name) => {
-    expect(await call(name)).toMatchObject({ status: 401, body: { code: 'signed_out' } });
-  },
-);
+it.each([
+  'verifyRequest',
+  'verifyConfirm',
+  'changeEmail',
+  'changeEmailConfirm',
+  'changePassword',
+  'deleteMe',
+  'logout',
+] as const)('%s needs a token', async (name) => {
+  expect(await call(name)).toMatchObject({ status: 401, body: { code: 'signed_out' } });
+});

@@ -6,7 +6,7 @@ import { withFreshDatabase } from '@/lib/testing/fresh-database';
 import { DAY, HOUR, MINUTE } from '../durations';
 import { issueToken } from '../tokens';
 import { setPlan } from '../users';
-import { advanceClock, ana, call, inParallel, registered, tally } from './account-calls';
+import { advanceClock, ana, call, inParallel, registered, countByCode } from './account-calls';
 
 withFreshDatabase();
 
@@ -41,14 +41,14 @@ describe('register', () => {
 
   it('gives an address to one of many parallel requests', async () => {
     const answers = await inParallel(6, () => call('register', ana));
-    expect(tally(answers)).toEqual({ ok: 1, email_taken: 5 });
+    expect(countByCode(answers)).toEqual({ ok: 1, email_taken: 5 });
   });
 
   it('takes 100 an hour from one network, counting an IPv6 /64 as one', async () => {
     const from = (network: string, n: number) =>
       call('register', { ...ana, email: `user${n}@example.com`, network });
     const answers = await inParallel(103, (n) => from(`2001:db8::${n + 1}`, n));
-    expect(tally(answers)).toEqual({ ok: 100, too_many_tries: 3 });
+    expect(countByCode(answers)).toEqual({ ok: 100, too_many_tries: 3 });
     expect((await from('2001:db8:1::1', 200)).status).toBe(200);
     advanceClock(HOUR);
     expect((await from('2001:db8::1', 201)).status).toBe(200);
@@ -84,14 +84,14 @@ describe('sign in', () => {
   it('judges only ten of many parallel guesses', async () => {
     await registered();
     const answers = await inParallel(16, () => call('login', wrong));
-    expect(tally(answers)).toEqual({ wrong_credentials: 10, too_many_tries: 6 });
+    expect(countByCode(answers)).toEqual({ wrong_credentials: 10, too_many_tries: 6 });
   });
 
   it('never counts a right password, and starts the count again after one', async () => {
     await registered();
     await inParallel(9, () => call('login', wrong));
-    expect(tally(await inParallel(12, () => call('login', ana)))).toEqual({ ok: 12 });
-    expect(tally(await inParallel(2, () => call('login', wrong)))).toEqual({
+    expect(countByCode(await inParallel(12, () => call('login', ana)))).toEqual({ ok: 12 });
+    expect(countByCode(await inParallel(2, () => call('login', wrong)))).toEqual({
       wrong_credentials: 2,
     });
   });

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished, vi } from 'vitest';
 
 import { openMailbox, type Mailbox } from '@/lib/testing/mailbox';
 
@@ -17,9 +17,14 @@ export function withMailbox(): void {
   afterAll(() => mailbox.close());
 }
 
+/** Call in a test or a `beforeEach` that makes mail fail on purpose. */
+export function muteMailFailures(): void {
+  onTestFinished(vi.spyOn(console, 'error').mockImplementation(() => {}).mockRestore);
+}
+
 /** The code in the message that `request` causes. */
 export async function codeFrom(request: () => Promise<unknown>): Promise<string> {
   const before = mailbox.received.length;
   await request();
-  return (await vi.waitUntil(() => mailbox.received[before], 5000)).code;
+  return mailbox.received.slice(before).find(({ code }) => code)!.code;
 }

@@ -9,10 +9,16 @@ import { readSettings } from '@/lib/settings';
 import { openMailbox } from '@/lib/testing/mailbox';
 import { createScratch } from '@/lib/testing/scratch';
 
-import { codeMessage } from '../code-message';
-import { mailDelivery, needsTls, sendMail } from '../send-mail';
+import { testMail } from '../mail-test';
+import { codeMessage } from '../messages';
+import { mailDelivery, rehearseMail, sendMail } from '../send-mail';
+import { needsTls } from '../smtp';
 
-const message = codeMessage('confirm', { name: 'Ana Lima', email: 'ana@example.com' }, '012345');
+const message = codeMessage(
+  'confirm',
+  { id: 'ana', name: 'Ana Lima', email: 'ana@example.com' },
+  '012345',
+);
 
 const PASSWORD = 'p@ss/word';
 const LOGIN = `mailer:${encodeURIComponent(PASSWORD)}`;
@@ -57,7 +63,7 @@ describe('the message', () => {
   it('keeps a name with markup and line breaks as text', async () => {
     const mailbox = await mailboxAt('smtp://HOST');
     const name = '<b>Zoë</b> & 李\r\nBcc: eve@example.com\n\n999999\n.';
-    await sendMail(codeMessage('reset', { name, email: 'zoe@example.com' }, '012345'));
+    await sendMail(codeMessage('reset', { id: 'zoe', name, email: 'zoe@example.com' }, '012345'));
     const [mail] = mailbox.received;
     expect([mail.recipients, mail.code]).toEqual([['zoe@example.com'], '012345']);
     expect(mail.text).toContain('Hello <b>Zoë</b> & 李 Bcc: eve@example.com 999999 .,');
@@ -99,15 +105,56 @@ describe('SMTP', () => {
   });
 
   it("gives up on a silent server before the app's 15 s", { timeout: 15_000 }, async () => {
-    const mailbox = await mailboxAt('smtp://HOST');
-    mailbox.behaviour = 'hang';
-    expect(await sendMail(message)).toBe(false);
+    await mailboxAt('smtp://HOST', { onConnect() {} });
+    expect(await Promise.all([sendMail(message), rehearseMail()])).toEqual([false, false]);
+    expect(printed).toEqual(Array(2).fill(expect.stringContaining('did not answer within 10 s')));
   });
 
   it.each(['mail.example.org', 'https://mail.example.org', 'smtp://mailer:a/b@mail.example.org'])(
     'refuses the setting %s',
     (SMTP_URL) => expect(() => readSettings({ SMTP_URL })).toThrow(/^SMTP_URL: Must look like/),
   );
+});
+
+describe('the mail test', () => {
+  const refuse = (_address: unknown, _session: unknown, done: (error: Error) => void) =>
+    done(new Error('Not yours'));
+
+  it('sends one message and says who took it', async () => {
+    const mailbox = await mailboxAt(`smtp://${LOGIN}@HOST`, {
+      ...withPassword,
+      allowInsecureAuth: true,
+      disabledCommands: ['STARTTLS'],
+    });
+    expect(await testMail(' Ana@example.com')).toBe(
+      `${mailbox.host} accepted a message from Attendance <attendance@example.org> to ana@example.com. Check that it arrives.`,
+    );
+    expect(mailbox.received).toMatchObject([{ subject: 'QR Attendance mail test' }]);
+  });
+
+  it.each([
+    [
+      /Invalid login.*app password/,
+      `smtps://mailer:other-word@HOST${ANY_CERTIFICATE}`,
+      { secure: true },
+    ],
+    [/certificate.*NODE_EXTRA_CA_CERTS/, 'smtps://HOST', { secure: true }],
+    [/does not start with TLS/, 'smtps://HOST', {}],
+    [/Not yours.*MAIL_FROM/, 'smtp://HOST', { authOptional: true, onMailFrom: refuse }],
+    [/recipients.*Not yours/, 'smtp://HOST', { authOptional: true, onRcptTo: refuse }],
+    [/SMTP_URL is not set/, '', {}],
+  ])('gives the cause in one line: %s', async (cause, url, options) => {
+    await mailboxAt(url, { ...withPassword, ...options });
+    const line = await testMail('ana@example.com').catch((error: Error) => error.message);
+    expect(line).toMatch(cause);
+    expect(line).not.toMatch(/\n|other-word/);
+  });
+
+  it('names a closed port, and an address that is none', async () => {
+    await (await mailboxAt('smtp://HOST')).close();
+    await expect(testMail('ana@example.com')).rejects.toThrow(/ECONNREFUSED.*host and port/);
+    await expect(testMail('ana\n')).rejects.toThrow('"ana\\n" is not an e-mail address.');
+  });
 });
 
 it('files the message and prints the code without SMTP_URL', async () => {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { confirmEmailForm } from '@qr-attendance/rules';
+import { codeForm } from '@qr-attendance/rules';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -24,7 +24,7 @@ export function EmailConfirmation(): ReactElement | null {
   const { sent, send } = useSentCode(flow);
   const { busy, problem, run } = useServerAction();
   const { control, handleSubmit, reset, setFocus } = useForm({
-    resolver: zodResolver(confirmEmailForm),
+    resolver: zodResolver(codeForm),
     defaultValues: { code: '' },
     reValidateMode: 'onSubmit',
   });

@@ -3,7 +3,7 @@ import {
   deliveryField,
   deliveryReply,
   userReply,
-  type ConfirmEmailForm,
+  type CodeForm,
   type Delivery,
   type ResetConfirmForm,
 } from '@qr-attendance/rules';
@@ -98,7 +98,7 @@ export async function askForCode(
   }
 }
 
-export async function confirmEmail(workspace: Workspace, body: ConfirmEmailForm): Promise<void> {
+export async function confirmEmail(workspace: Workspace, body: CodeForm): Promise<void> {
   const { user } = await workspace.call({ path: '/auth/verify-confirm', body, reply: userReply });
   await updateCredentials(user.id, () => ({ user }));
   await noteSentCode(confirmationFlow(workspace), null);
