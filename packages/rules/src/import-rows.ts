@@ -12,6 +12,12 @@ export type ImportRow = z.output<typeof importRow>;
 export const importRequest = z.object({ id: idField, roomId: idField, rows: z.array(importRow) });
 export type ImportRequest = z.output<typeof importRequest>;
 
+/** For a request that has not been checked yet. */
+export function hasTooManyRows(request: unknown): boolean {
+  const { rows }: { rows?: unknown } = Object(request);
+  return Array.isArray(rows) && rows.length > limits.importRows;
+}
+
 export const importReply = z.object({ added: z.number(), skipped: z.number() });
 export type ImportReply = z.output<typeof importReply>;
 

@@ -1,7 +1,7 @@
-import { database } from '@/lib/database';
+import { checkHealth } from '@/lib/database';
 import { route } from '@/lib/http';
 
 export const GET = route(async () => {
-  await database().$queryRaw`SELECT 1`;
+  await checkHealth();
   return {};
 });

@@ -11,21 +11,21 @@ export const FORMAT = 'qr-attendance backup 1';
 export const backupHeader = z.object({
   format: z.literal(FORMAT),
   version: z.string(),
-  migrations: z.array(z.string()),
+  migrations: z.array(z.string()).nonempty(),
 });
 
 export const backupBatch = z.object({ table: z.string(), rows: z.array(z.unknown()) });
 
-export const LONG_TRANSACTION = { timeout: 6 * 60 * 60_000 };
-
-// These describe the server that the data is on, not the data.
-const LEFT_OUT = ['_prisma_migrations', 'Installation'];
-
-export async function appliedMigrations(tx: Transaction): Promise<string[]> {
-  const rows = await tx.$queryRaw<{ name: string }[]>`
-    SELECT migration_name AS name FROM "_prisma_migrations"`;
-  return rows.map(({ name }) => name).sort();
-}
+// The first two describe the server that the data is on. The rest let someone in, or keep them out,
+// for a while, and a restore must never turn that clock back.
+export const LEFT_OUT = [
+  '_prisma_migrations',
+  'Installation',
+  'Login',
+  'MailCode',
+  'AddressChange',
+  'Attempt',
+].map(escapeIdentifier);
 
 /** The quoted names of the tables that a backup holds, each after those that it refers to. */
 export async function backedUpTables(tx: Transaction): Promise<string[]> {
@@ -39,5 +39,5 @@ export async function backedUpTables(tx: Transaction): Promise<string[]> {
     )
     SELECT relname::text AS name FROM tables JOIN pg_class ON oid = id
     GROUP BY relname ORDER BY max(depth), relname`;
-  return rows.flatMap(({ name }) => (LEFT_OUT.includes(name) ? [] : [escapeIdentifier(name)]));
+  return rows.map(({ name }) => escapeIdentifier(name)).filter((name) => !LEFT_OUT.includes(name));
 }

@@ -5,57 +5,61 @@ import { createGunzip } from 'node:zlib';
 import split from 'split2';
 
 import { database, type Transaction } from '@/lib/database';
+import { knownMigrations, migrate } from '@/lib/database/migrate';
+import { replaceDatabase } from '@/lib/database/open';
 import { renewGenerations } from '@/lib/sync/generation';
 
-import {
-  appliedMigrations,
-  backedUpTables,
-  backupBatch,
-  backupHeader,
-  LONG_TRANSACTION,
-} from './format';
-
-function unreadable(file: string, cause: string): Error {
-  return new Error(`Cannot read ${file} as a backup: ${cause}. Nothing was changed.`);
-}
+import { keepAccountFacts, readAccountFacts } from './account-facts';
+import { backedUpTables, backupBatch, backupHeader, LEFT_OUT } from './format';
 
 async function* readLines(file: string): AsyncGenerator<unknown> {
   const parse = (line: string): unknown => JSON.parse(line);
-  try {
-    // A failure at any stage ends the last one, and so is thrown here.
-    yield* pipeline(createReadStream(file), createGunzip(), split(parse), () => {});
-  } catch (error) {
-    throw unreadable(file, (error as Error).message);
-  }
+  // A failure at any stage ends the last one, and so is thrown here.
+  yield* pipeline(createReadStream(file), createGunzip(), split(parse), () => {});
 }
 
-async function load(tx: Transaction, file: string): Promise<void> {
+/** Builds the tables as the backup's release had them, fills them, and migrates from there. */
+async function load(tx: Transaction, migrations: string, file: string): Promise<void> {
   const lines = readLines(file);
   const { data: header } = backupHeader.safeParse((await lines.next()).value);
-  if (!header) throw unreadable(file, 'it was not made by `qr-attendance backup`');
-  if (String(header.migrations) !== String(await appliedMigrations(tx)))
-    throw unreadable(file, `restore it with version ${header.version}, which made it`);
+  if (!header) throw new Error('it was not made by `qr-attendance backup`');
+  const known = await knownMigrations(migrations);
+  if (header.migrations.some((name) => !known.includes(name)))
+    throw new Error(`it needs version ${header.version} or newer, so upgrade this server`);
 
+  await migrate(tx, migrations, header.migrations);
   const tables = await backedUpTables(tx);
-  await tx.$executeRawUnsafe(`TRUNCATE ${tables}`);
   for await (const line of lines) {
     const { data: batch } = backupBatch.safeParse(line);
-    if (!batch || !tables.includes(batch.table)) throw unreadable(file, 'it is damaged');
+    if (batch && LEFT_OUT.includes(batch.table)) continue;
+    if (!batch || !tables.includes(batch.table)) throw new Error('it is damaged');
     await tx.$executeRawUnsafe(
       `INSERT INTO ${batch.table} SELECT * FROM json_populate_recordset(NULL::${batch.table}, $1::json)`,
       JSON.stringify(batch.rows),
     );
   }
-  await tx.$executeRawUnsafe(`ANALYZE ${tables}`);
+  await migrate(tx, migrations);
 }
 
-/** Puts a backup in place of the database's contents, whole or not at all. Counts its accounts. */
-export function restoreBackup(file: string, { replace = false } = {}): Promise<number> {
-  return database().$transaction(async (tx) => {
-    if (!replace && (await tx.user.count()) > 0)
-      throw new Error('The database already has accounts. Add --replace to erase them.');
-    await load(tx, file);
-    await renewGenerations(tx);
-    return tx.user.count();
-  }, LONG_TRANSACTION);
+/**
+ * Puts a backup of this or an older release in place of the database, whole or not at all, and
+ * counts its accounts. Close the database afterwards.
+ */
+export async function restoreBackup(file: string, { replace = false } = {}): Promise<number> {
+  const facts = await readAccountFacts(database());
+  if (!replace && facts.users.length > 0)
+    throw new Error('The database already has accounts. Add --replace to erase them.');
+
+  return replaceDatabase(async (tx, migrations) => {
+    try {
+      await load(tx, migrations, file);
+      await keepAccountFacts(tx, facts);
+      await renewGenerations(tx);
+      await tx.$executeRawUnsafe(`ANALYZE ${await backedUpTables(tx)}`);
+      return await tx.user.count();
+    } catch (error) {
+      const cause = (error as Error).message.trim().replace(/\s+/g, ' ');
+      throw new Error(`Cannot restore ${file}: ${cause}. Nothing was changed.`);
+    }
+  });
 }

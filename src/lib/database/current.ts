@@ -5,12 +5,20 @@ import type { Driver, RunSql } from './driver';
 /** Inside a transaction use this alone: on the embedded database `database()` would wait for it. */
 export type Transaction = Prisma.TransactionClient;
 
-type OpenDatabase = { client: PrismaClient; driver: Driver; secret: string };
+type OpenDatabase = {
+  client: PrismaClient;
+  driver: Driver;
+  secret: string;
+  /** The folder that it was migrated from. */
+  migrations: string;
+  /** A write has failed for lack of room, and nothing has since shown that there is some. */
+  ranOutOfRoom?: boolean;
+};
 
 // Next.js loads a module more than once, and all its copies must share one database.
 export const shared = globalThis as { qrAttendanceDatabase?: OpenDatabase };
 
-function current(): OpenDatabase {
+export function current(): OpenDatabase {
   if (!shared.qrAttendanceDatabase) throw new Error('The database is not open.');
   return shared.qrAttendanceDatabase;
 }

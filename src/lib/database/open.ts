@@ -3,10 +3,11 @@ import { mkdir } from 'node:fs/promises';
 import { PrismaClient } from '@/generated/prisma/client';
 import type { Settings } from '@/lib/settings';
 
-import { shared } from './current';
-import type { Driver } from './driver';
+import { current, shared, type Transaction } from './current';
+import type { Adapter, Driver } from './driver';
 import { openEmbedded, openInMemory } from './embedded';
-import { migrate } from './migrate';
+import { longTransaction } from './long-transaction';
+import { migrate, undoMigrations } from './migrate';
 import { openPostgres } from './postgres';
 import { newSecret, settleSecret } from './secret';
 
@@ -15,20 +16,24 @@ export type DatabaseFiles = { migrations: string; template?: string };
 
 const MIGRATIONS = 'prisma/migrations';
 
+function clientFor(adapter: Adapter): PrismaClient {
+  return new PrismaClient({
+    adapter,
+    errorFormat: 'minimal',
+    // The embedded database runs one transaction at a time, so one may wait for many.
+    transactionOptions: { maxWait: 30_000, timeout: 60_000 },
+  });
+}
+
 async function adopt(
   driver: Driver,
   migrations: string,
   findSecret: (client: PrismaClient) => Promise<string>,
 ): Promise<void> {
-  const client = new PrismaClient({
-    adapter: driver.adapter,
-    errorFormat: 'minimal',
-    // The embedded database runs one transaction at a time, so one may wait for many.
-    transactionOptions: { maxWait: 30_000, timeout: 60_000 },
-  });
+  const client = clientFor(driver.adapter);
   try {
-    await migrate(client, migrations);
-    shared.qrAttendanceDatabase = { client, driver, secret: await findSecret(client) };
+    await longTransaction(client, (tx) => migrate(tx, migrations));
+    shared.qrAttendanceDatabase = { client, driver, migrations, secret: await findSecret(client) };
   } catch (error) {
     await driver.close();
     throw error;
@@ -51,6 +56,23 @@ export async function openDatabase(
 /** A database that is gone once closed, for tests. */
 export async function openMemoryDatabase(): Promise<void> {
   await adopt(await openInMemory(), MIGRATIONS, async () => newSecret());
+}
+
+/**
+ * Puts what `fill` makes of a database with no tables in place of the open one, whole or not at
+ * all. `fill` is told where the migrations are. Either way, the database is then fit only to close.
+ */
+export function replaceDatabase<Result>(
+  fill: (tx: Transaction, migrations: string) => Promise<Result>,
+): Promise<Result> {
+  const { driver, migrations } = current();
+  return driver.replace((adapter) => {
+    const client = clientFor(adapter);
+    return longTransaction(client, async (tx) => {
+      await undoMigrations(tx);
+      return fill(tx, migrations);
+    }).finally(() => client.$disconnect());
+  });
 }
 
 export async function closeDatabase(): Promise<void> {

@@ -1,3 +1,5 @@
+import { databaseRefusal } from '@/lib/database/faults';
+
 import { ApiError, SERVER_FAILED } from './api-error';
 
 export type RouteHandler = (request: Request) => Promise<Response>;
@@ -75,7 +77,8 @@ export function route(handle: (request: Request) => Promise<object | JsonParts>)
         ? await streamedReply(request, body as JsonParts)
         : reply(200, body);
     } catch (error) {
-      if (error instanceof ApiError) return refusal(error);
+      const known = error instanceof ApiError ? error : databaseRefusal(error);
+      if (known) return refusal(known);
       logFailure(request, error);
       return refusal(SERVER_FAILED);
     }

@@ -2,10 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import {
   judgeImportRows,
-  limits,
   QR_TOKEN_BYTES,
   qrTokenFrom,
-  TOO_MANY_ROWS_MESSAGE,
   type ImportReply,
   type ImportRequest,
   type ImportRow,
@@ -63,9 +61,6 @@ export async function importPeople(
   ownerId: string,
   { id, roomId, rows }: ImportRequest,
 ): Promise<ImportReply> {
-  if (rows.length > limits.importRows)
-    throw new ApiError(400, 'too_many_rows', TOO_MANY_ROWS_MESSAGE);
-
   return underLedgerLock(ownerId, async (tx, ledger) => {
     const select = { added: true, skipped: true };
     const answered = await tx.import.findUnique({ where: { ownerId_id: { ownerId, id } }, select });

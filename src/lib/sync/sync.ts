@@ -29,9 +29,6 @@ export async function sync(
   request: z.output<typeof syncRequest>,
 ): Promise<SyncReply> {
   const { ops, protocol, pageRows = Infinity, echoMarks } = request;
-  if (ops.length > limits.opsPerCall)
-    throw new ApiError(413, 'too_large', `Send at most ${limits.opsPerCall} ops a call`);
-
   const cursor = readCursor(request.cursor, protocol);
   const { results, rows, before, after } = await push(owner, ops, cursor);
   const seen = revisionSeen(cursor, before, protocol);

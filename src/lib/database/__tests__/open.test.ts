@@ -3,6 +3,7 @@ import { cp, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
+import fc from 'fast-check';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { readSettings } from '@/lib/settings';
@@ -80,6 +81,21 @@ test('a transaction that fails at its commit is reported as failed', async () =>
   await expect(addUser('next')).resolves.toMatchObject({ id: 'next' });
 });
 
+test('any text reaches a statement as it is, alone or in an array', async () => {
+  await open();
+  const awkward = fc.constantFrom(...`'"\\{},;$ \n`, 'NULL', '--', "\\'", '$1', '李', '😀');
+  const text = fc.string({ unit: awkward });
+  const echo = 'SELECT $1::text AS one, to_json($2::text[]) AS many, $3::int AS n, $4::bool AS yes';
+  const values = [text, fc.array(fc.option(text)), fc.integer(), fc.boolean()] as const;
+  await fc.assert(
+    fc.asyncProperty(...values, async (one, many, n, yes) => {
+      expect(await runSql(echo, [one, many, n, yes])).toEqual([{ one, many, n, yes }]);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+  await expect(runSql(echo, ['a\0b', [], 1, true])).rejects.toThrow();
+});
+
 describe.skipIf(postgresUrl)('the embedded database', () => {
   test('syncs its log to the disk before a commit returns', async () => {
     await open();
@@ -114,6 +130,17 @@ describe.skipIf(postgresUrl)('the embedded database', () => {
     vi.advanceTimersByTime(5 * 60_000);
     await vi.waitUntil(async () => (await state()).checkpoint !== before.checkpoint, 30_000);
     expect((await state()).users).toBe(await database().user.count());
+  });
+
+  test('takes up its former folder again if a restore was killed as it moved them', async () => {
+    await open();
+    await addUser('moved');
+    await closeDatabase();
+    fs.renameSync(inFolder('database'), inFolder('database.old'));
+    await mkdir(inFolder('database.new'));
+    await open();
+    expect(await database().user.count({ where: { id: 'moved' } })).toBe(1);
+    expect(fs.readdirSync(inFolder()).filter((name) => name.startsWith('database.'))).toEqual([]);
   });
 
   test('refuses a folder that is in use, in one line', async () => {
