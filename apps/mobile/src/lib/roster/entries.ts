@@ -1,83 +1,82 @@
 import { limits } from '@qr-attendance/rules';
 
-import { hasDigit, isPlaceholder, isRowLabel } from './cell-kinds';
-import { NO_HEADER } from './header-row';
-import type { Mapping } from './mapping';
-import {
-  cellAt,
-  columnLetter,
-  filledCount,
-  MAX_SHEET_ROWS,
-  TOO_MANY_ROWS,
-  type Sheet,
-  type SheetRow,
-} from './sheet';
+import { DIGIT, PLACEHOLDER, ROW_LABELS, SHORTENED } from './cell-kinds';
+import { isLikeOthers, rowsAfter } from './header-row';
+import { roleOf } from './headings';
+import { columnLetter, MAX_SHEET_ROWS, type Sheet, type SheetRow } from './sheet';
 
-/** One row under the header, as the mapping reads it. */
-export type Entry = {
-  rowNumber: number;
-  name: string;
-  externalId: string;
-  /** False for a gradebook's "Points Possible", a total or a repeated header. */
-  isPerson: boolean;
-};
+/** `header` is the index of the last row above the people. The name's parts are joined in order. */
+export type Mapping = { header: number; nameColumns: number[]; idColumn: number | null };
 
-/** Gradebooks put up to this many rows about the assignments under the header. */
-const GRADEBOOK_ROWS = 4;
+/** A `label` is a total, a footnote or a gradebook's own row. */
+type Kind = 'person' | 'header' | 'label';
+export type Entry = { row: SheetRow; kind: Kind; name: string; externalId: string };
 
-/** The "12. " or bullet of a list that was typed by hand. */
-const LIST_MARKER = /^(\d+[.)]|[-•*]) (?=\p{L})/u;
+/** A longer run of empty rows is space, and not a list's missing names. */
+const MAX_BLANKS = 10;
 
-function valueAt(row: SheetRow, column: number): string {
-  // Exports write ="007" or '007 to keep Excel from dropping the zeros.
-  const text = cellAt(row, column).replace(/^="(.*)"$|^'(\d+)$/, '$1$2');
-  return isPlaceholder(text) ? '' : text;
+/** Without the guard that keeps Excel off leading zeros (="007", '007), or a list's "12. ". */
+export function valueAt({ cells }: SheetRow, column: number): string {
+  const text = cells[column]?.replace(/^="(.*)"$|^'(\d+)$|^(\d+)\.0$/, '$1$2$3') ?? '';
+  return PLACEHOLDER.test(text) ? '' : text.replace(/^(\d+[.)]|[-•*]) (?=\p{L})/u, '');
 }
 
-function entryOf(row: SheetRow, { nameColumns, idColumn }: Mapping, header?: SheetRow): Entry {
-  const name = nameColumns
-    .map((column) => valueAt(row, column))
-    .filter(Boolean)
-    .join(' ')
-    .replace(LIST_MARKER, '');
-  const externalId = idColumn === null ? '' : valueAt(row, idColumn).replace(/^(\d+)\.0$/, '$1');
-  const repeatsHeader =
-    name !== '' && nameColumns.every((column) => header?.cells[column] === row.cells[column]);
-  const label = row.cells.find(Boolean) ?? '';
-  const isLabelled = name
-    ? isRowLabel(name)
-    : isRowLabel(label) && (label === externalId || !hasDigit(externalId));
-  const isRule = filledCount(row) === row.cells.filter(isPlaceholder).length;
-  return {
-    rowNumber: row.number,
-    name,
-    externalId,
-    isPerson: !(repeatsHeader || isLabelled || isRule),
-  };
+/** Among numbered IDs, a word or a zero that several people share stands for a missing one. */
+export function idsIn(entries: Entry[], column: number): string[] {
+  const ids = entries.map(({ row }) => valueAt(row, column).replace(/^(none|pending)$/i, ''));
+  if (!ids.some((id) => DIGIT.test(id))) return ids;
+  const bearers = new Map(ids.map((id, at) => [id, entries[at].name]));
+  const shared = new Set(ids.filter((id, at) => bearers.get(id) !== entries[at].name));
+  return ids.map((id) => (shared.has(id) && /^(\P{Nd}+|0+)$/u.test(id) ? '' : id));
 }
 
-export function entriesOf({ rows }: Sheet, mapping: Mapping): Entry[] {
-  const header = mapping.header === NO_HEADER ? undefined : rows[mapping.header];
-  const entries = rows.slice(mapping.header + 1).map((row) => entryOf(row, mapping, header));
-  // Canvas has a row without a label above "Points Possible".
-  const top = entries.slice(0, GRADEBOOK_ROWS);
-  const firstLabel = top.findIndex((entry) => !entry.isPerson);
-  const above = top.slice(0, Math.max(firstLabel, 0));
-  if (above.every((entry) => !entry.name && !entry.externalId)) {
-    for (const entry of above) entry.isPerson = false;
+/** In a list of names alone, an empty row between two people is a row without a name. */
+function withBlanks(entry: Entry, index: number, entries: Entry[]): Entry[] {
+  const above = entries[index - 1];
+  const blanks: Entry[] = [];
+  if (above?.kind !== 'person' || entry.row.number - above.row.number > MAX_BLANKS) return [entry];
+  for (let number = above.row.number + 1; number < entry.row.number; number++) {
+    blanks.push({ ...above, name: '', externalId: '', row: { number, cells: [] } });
   }
-  return entries;
+  return entry.kind === 'person' ? [...blanks, entry] : [entry];
+}
+
+/** Every row of the sheet, so that none can vanish. */
+export function entriesOf({ rows }: Sheet, { header, nameColumns, idColumn }: Mapping): Entry[] {
+  function kindOf(row: SheetRow, index: number, name: string): Kind {
+    const isHeader = nameColumns.every((at) => rows[header]?.cells[at] === row.cells[at]);
+    if (index === header || (name && isHeader)) return 'header';
+    // A sort that took the header along leaves people above it.
+    if (index < header)
+      return name && isLikeOthers(row, rowsAfter(rows, header)) ? 'person' : 'header';
+    const text = name || (row.cells.find(Boolean) ?? '');
+    const isCount = /^\d+ \S+$/.test(text) && roleOf(text) === 'likelyName';
+    return isCount || ROW_LABELS.some((label) => label.test(text)) ? 'label' : 'person';
+  }
+  const entries = rows.map((row, index): Entry => {
+    const name = nameColumns.flatMap((column) => valueAt(row, column) || []).join(' ');
+    return { row, kind: kindOf(row, index, name), name, externalId: '' };
+  });
+  if (idColumn !== null) idsIn(entries, idColumn).forEach((id, at) => (entries[at].externalId = id));
+  // Canvas has a row without a label above "Points Possible".
+  const [first, second] = entries.slice(header + 1);
+  if (second?.kind === 'label' && !first.name && !first.externalId) first.kind = 'label';
+  const isList = rows
+    .slice(Math.max(header, 0))
+    .every(({ cells }) => cells.filter(Boolean).length === 1);
+  return isList ? entries.flatMap(withBlanks) : entries;
 }
 
 /** Why these entries cannot be imported, if there is a reason. */
-export function problemWith(sheet: Sheet, mapping: Mapping, entries: Entry[]): string | null {
-  const people = entries.filter((entry) => entry.isPerson);
-  if (sheet.rows.length > MAX_SHEET_ROWS || people.length > limits.importRows) return TOO_MANY_ROWS;
-  if (entries.length === 0) return 'This file has no rows under its header.';
-  if (!entries.some((entry) => entry.name)) return 'No column of names was found in this file.';
-  const shortened = people.find((entry) => /^\d([.,]\d+)?E\+\d+$/i.test(entry.externalId));
-  if (shortened && mapping.idColumn !== null) {
-    return `The ID in cell ${columnLetter(mapping.idColumn)}${shortened.rowNumber} was shortened to ${shortened.externalId} when the file was saved. Import the original XLSX file, or format the column as text and enter the IDs again.`;
+export function problemWith({ rows }: Sheet, mapping: Mapping, entries: Entry[]): string | null {
+  const people = entries.filter(({ kind, row }) => kind === 'person' && row.cells.length > 0);
+  if (rows.length > MAX_SHEET_ROWS || people.length > limits.importRows) {
+    return `This file has more than ${limits.importRows.toLocaleString('en')} rows. Split it and import the parts one by one.`;
   }
-  return null;
+  if (entries.every(({ kind }) => kind === 'header'))
+    return 'This file has no rows under its header.';
+  if (!entries.some(({ name }) => name)) return 'No column of names was found in this file.';
+  const shortened = people.find(({ externalId }) => SHORTENED.test(externalId));
+  if (!shortened) return null;
+  return `The ID in cell ${columnLetter(mapping.idColumn ?? 0)}${shortened.row.number} was shortened to ${shortened.externalId} when the file was saved. Import the original XLSX file, or format the column as text and enter the IDs again.`;
 }

@@ -1,101 +1,59 @@
 import { foldText } from '@qr-attendance/rules';
 
-import * as words from './vocabulary';
+import {
+  ALSO_A_NAME,
+  FILLER,
+  HEADINGS,
+  OTHER_PERSON,
+  OTHER_THING,
+  PARTICIPANT,
+} from './vocabulary';
 
-/** What a heading says its column holds. The "likely" ones only mention a name or an ID. */
-export type Role =
-  | 'fullName'
-  | 'plainName'
-  | 'person'
-  | 'likelyName'
-  | 'givenName'
-  | 'familyName'
-  | 'leadingFamilyName'
-  | 'familyNamePrefix'
-  | 'secondFamilyName'
-  | 'ownId'
-  | 'plainId'
-  | 'likelyId'
-  | 'number'
-  | 'someoneElsesName'
-  | 'other';
+/** What a heading says its column holds. The "likely" ones need the cells to agree. */
+export type Role = keyof typeof HEADINGS | 'likelyName' | 'other';
 
 function wordsOf(text: string): string[] {
-  return foldText(text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replaceAll('#', ' no '))
-    .split(/[^\p{L}\p{M}\p{N}]+/u)
-    .filter(Boolean);
+  const spaced = text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replaceAll('#', ' no ');
+  return foldText(spaced).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
-function setOf(list: string): Set<string> {
-  return new Set(list.split(',').map((phrase) => wordsOf(phrase).join('')));
+const keysOf = (list: string): string[] => list.split(',').map((item) => wordsOf(item).join(''));
+const withPlurals = (list: string): string[] => keysOf(list).flatMap((word) => [word, `${word}s`]);
+
+const roles = new Map(
+  Object.entries(HEADINGS).flatMap(([role, list]) =>
+    keysOf(list).map((key) => [key, role as Role]),
+  ),
+);
+const fillers = keysOf(FILLER);
+const things = withPlurals(OTHER_THING);
+export const PARTICIPANTS = withPlurals(PARTICIPANT);
+export const ANYONE = [...PARTICIPANTS, ...withPlurals(OTHER_PERSON)];
+
+/** `people` are the words for those whose names are wanted. */
+export function roleOf(heading: string, people = ANYONE): Role | undefined {
+  const exact = roles.get(wordsOf(heading).join(''));
+  if (exact || heading.includes('@')) return exact;
+  // "3 élèves", "Nome do aluno" and "STUDENTID (required)" go by what is left of them.
+  const bare = heading.replace(/^\d+ |[([（].*?[)\]）]/g, ' ');
+  const words = wordsOf(bare).filter((word) => !fillers.includes(word));
+  const rest = words.filter((word) => !people.includes(word)).join('');
+  const runOn = people.find((word) => rest.startsWith(word) && roles.has(rest.slice(word.length)));
+  const person = words.find((word) => people.includes(word)) ?? runOn;
+  const role = roles.get(rest) ?? roles.get(rest.slice(runOn?.length));
+  if (!rest) return person ? 'likelyName' : undefined;
+  // "Number of guests" counts people.
+  if (role === 'likelyId' && /s$|people|children/.test(person ?? '')) return 'other';
+  if (role) return person && role.endsWith('Id') ? 'ownId' : role;
+
+  // The word before "name" says whose it is: "Team member name", but "Member's team name".
+  const name = words.findIndex(
+    (word) => roles.get(word) === 'plainName' && !ALSO_A_NAME.test(word),
+  );
+  if (words.some((word) => ANYONE.includes(word) && !people.includes(word))) return 'other';
+  if (words.some((word) => things.includes(word)) && !people.includes(words[name - 1]))
+    return 'other';
+  if (name < 0) return words.includes('id') ? 'likelyId' : undefined;
+  if (words.includes('first') === words.includes('last')) return 'likelyName';
+  return words.includes('first') ? 'givenName' : 'familyName';
 }
-
-const people = setOf(words.PERSON);
-const fillers = setOf(words.FILLER);
-const someoneElse = setOf(words.SOMEONE_ELSE);
-
-const phrases: [Role, Set<string>][] = [
-  ['fullName', setOf(words.FULL_NAME)],
-  ['plainName', setOf(words.PLAIN_NAME)],
-  ['givenName', setOf(words.GIVEN_NAME)],
-  ['familyName', setOf(words.FAMILY_NAME)],
-  ['leadingFamilyName', setOf(words.LEADING_FAMILY_NAME)],
-  ['familyNamePrefix', setOf(words.FAMILY_NAME_PREFIX)],
-  ['secondFamilyName', setOf(words.SECOND_FAMILY_NAME)],
-  ['ownId', setOf(words.OWN_ID)],
-  ['plainId', setOf(words.PLAIN_ID)],
-  ['number', setOf(words.NUMBER)],
-  ['other', setOf(words.OTHER)],
-  ['person', people],
-];
-
-function lookUp(phrase: string): Role | undefined {
-  return phrases.find(([, known]) => known.has(phrase))?.[0];
-}
-
-/** "Student ID", "Nome do aluno" and "STUDENTNAME" without their word for a person. */
-function roleBesidePerson(parts: string[]): Role | undefined {
-  const joined = parts.join('');
-  const prefix = parts.length === 1 && [...people].find((person) => joined.startsWith(person));
-  const rest = prefix
-    ? joined.slice(prefix.length)
-    : parts.filter((part) => !people.has(part) && !fillers.has(part)).join('');
-  const aboutPerson = Boolean(prefix) || parts.some((part) => people.has(part));
-  if (!rest) return aboutPerson ? 'person' : undefined;
-  const role = lookUp(rest);
-  return aboutPerson && (role === 'plainId' || role === 'number') ? 'ownId' : role;
-}
-
-function roleMentioned(parts: string[]): Role | undefined {
-  const roles = parts.map(lookUp);
-  if (roles.includes('plainName')) {
-    if (parts.includes('first') === parts.includes('last')) return 'likelyName';
-    return parts.includes('first') ? 'givenName' : 'familyName';
-  }
-  return parts.includes('id') ? 'likelyId' : undefined;
-}
-
-export function roleOf(heading: string): Role | undefined {
-  if (!heading || heading.length > 80 || heading.includes('@')) return undefined;
-  const all = wordsOf(heading);
-  const exact = lookUp(all.join(''));
-  if (exact) return exact;
-  if (all.some((part) => someoneElse.has(part))) {
-    return all.map(lookUp).includes('plainName') ? 'someoneElsesName' : undefined;
-  }
-  const parts = wordsOf(heading.replace(/[([（].*?[)\]）]/g, ' '));
-  return lookUp(parts.join('')) ?? roleBesidePerson(parts) ?? roleMentioned(parts);
-}
-
-export const NAME_ROLES: Role[] = [
-  'fullName',
-  'plainName',
-  'person',
-  'likelyName',
-  'givenName',
-  'familyName',
-  'leadingFamilyName',
-];
-
-/** In order of preference. */
-export const ID_ROLES: Role[] = ['ownId', 'plainId', 'likelyId', 'number'];

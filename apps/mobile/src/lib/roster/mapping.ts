@@ -1,123 +1,100 @@
 import { foldText } from '@qr-attendance/rules';
 
-import { countsRows, isPlaceholder, looksLikeId, looksLikeName } from './cell-kinds';
-import { findNamedHeader, findUnnamedHeader, headingsAt, NO_HEADER } from './header-row';
-import { ID_ROLES, roleOf, type Role } from './headings';
-import { cellAt, filledCellsOf, shareOf, type Sheet, type SheetRow } from './sheet';
+import { looksLikeId, looksLikeName, SHORTENED } from './cell-kinds';
+import { entriesOf, idsIn, valueAt, type Entry, type Mapping } from './entries';
+import { findHeader, findNamedHeader, headingsAt, NO_HEADER } from './header-row';
+import { ANYONE, PARTICIPANTS, roleOf, type Role } from './headings';
+import { mostOf, type Sheet } from './sheet';
 
-export type Mapping = {
-  /** The index of the last row above the people, or `NO_HEADER`. */
-  header: number;
-  /** Joined with spaces, in this order. Empty when no column looks like names. */
-  nameColumns: number[];
-  idColumn: number | null;
-};
+/** `values` has one for each row under the header, and `filled` leaves out the empty ones. */
+type Column = { index: number; role: Role | undefined; values: string[]; filled: string[] };
 
-type Column = { index: number; heading: string; role: Role | undefined; values: string[] };
-
-function distinctShare({ values }: Column): number {
-  return new Set(values).size / values.length;
+function varies({ values, filled }: Column): boolean {
+  return filled.length >= values.length / 2 && new Set(filled).size > filled.length / 2;
 }
 
-function holdsNames({ values }: Column): boolean {
-  return shareOf(values, looksLikeName) >= 0.5;
-}
-
-function namesByHeading(columns: Column[], body: SheetRow[]): Column[] {
+function namesByHeading(columns: Column[]): Column[] {
   const find = (role: Role): Column | undefined =>
-    columns.find((column) => column.role === role && (role !== 'person' || holdsNames(column)));
-  const leading = find('leadingFamilyName');
-  const given = find('givenName');
+    columns.find((column) => column.role === role && (role !== 'likelyName' || varies(column)));
+  const [given, leading, plain] = [find('givenName'), find('leadingFamilyName'), find('plainName')];
   const family = find('familyName') ?? leading;
-  const plain = find('plainName');
-  const includes = (whole: Column, part: Column): boolean =>
-    shareOf(body, (row) => {
-      const [wholeText, partText] = [whole, part].map(({ index }) => foldText(cellAt(row, index)));
-      return wholeText !== partText && wholeText.includes(partText);
-    }) > 0.5;
-
-  const halves = [given, family].filter((half) => half !== undefined);
-  const whole = find('fullName') ?? plain ?? find('person') ?? find('likelyName');
-  if (whole && halves.every((half) => includes(whole, half))) return [whole];
-  if (halves.length < 2 && whole?.role === 'fullName') return [whole];
+  const whole = find('fullName') ?? plain ?? find('likelyName');
+  const isInWhole = (half?: Column): boolean =>
+    !half ||
+    mostOf(
+      whole?.values ?? [],
+      (text, at) => text !== half.values[at] && foldText(text).includes(foldText(half.values[at])),
+    );
+  if (whole?.role === 'fullName' && !(given && family)) return [whole];
+  if (whole && isInWhole(given) && isInWhole(family)) return [whole];
   const parts = leading
     ? [leading, given ?? plain]
-    : [given ?? plain, find('familyNamePrefix'), family ?? plain, find('secondFamilyName')];
+    : [given ?? plain, find('familyPrefixName'), family ?? plain, find('secondFamilyName')];
   return parts.filter((part) => part !== undefined);
 }
 
-function namesByContent(columns: Column[], body: SheetRow[]): Column[] {
-  const candidates = columns.filter(
-    (column) =>
-      (!column.role || columns.length === 1) &&
-      holdsNames(column) &&
-      column.values.length >= body.length / 2 &&
-      shareOf(column.values, (text) => /^[A-Z]$/i.test(text)) < 0.5,
+/** The first column of varied words, and its neighbour if each holds half a name. */
+function namesByContent(columns: Column[]): Column[] {
+  const possible = columns.filter(
+    ({ role, filled }) => role !== 'other' && !mostOf(filled, (text) => /^[A-Z]$/i.test(text)),
   );
-  const spaced = ({ values }: Column): boolean => shareOf(values, (v) => v.includes(' ')) >= 0.5;
-  const varied = candidates.filter((column) => distinctShare(column) > 0.5);
-  const first = varied[0] ?? candidates[0];
-  if (!first) return [];
-  const next = varied.find((column) => column.index === first.index + 1);
-  if (spaced(first) || !next) return [first];
-  return spaced(next) ? [next] : [first, next];
+  const [first = possible[0], next] = possible.filter(varies);
+  const isWhole = ({ filled }: Column): boolean => mostOf(filled, (text) => text.includes(' '));
+  if (!next || next.index !== first.index + 1 || isWhole(first)) return first ? [first] : [];
+  return isWhole(next) ? [next] : [first, next];
 }
 
-function idByHeading(columns: Column[]): Column | undefined {
-  const trusted = (column: Column): boolean => {
-    if (column.role === 'ownId' || column.role === 'plainId') return true;
-    return distinctShare(column) > 0.9 && !countsRows(column.values);
-  };
-  return ID_ROLES.flatMap((role) => columns.filter((column) => column.role === role)).find(trusted);
-}
-
-function idByContent(columns: Column[], name: Column | undefined): Column | undefined {
-  return columns.find(
-    (column) =>
-      shareOf(column.values, looksLikeId) >= 0.9 &&
-      distinctShare(column) > 0.9 &&
-      !(countsRows(column.values) && column.index < (name?.index ?? 0)),
-  );
+/** An ID tells people apart and is no row index. A wrong one would drop people as duplicates. */
+function holdsIds({ role, index }: Column, people: Entry[], nameColumn: number): boolean {
+  const ids = idsIn(people, index);
+  const filled = ids.filter(Boolean);
+  const distinct = new Set(filled).size;
+  const bearers = new Set(ids.flatMap((id, at) => (id ? [id + foldText(people[at].name)] : [])));
+  const shared = filled.some((id) => SHORTENED.test(id)) ? 0 : bearers.size - distinct;
+  const counts =
+    +filled[0] < 100 && mostOf(filled, (id, at) => +id < 2 || +id === +filled[at - 1] + 1);
+  // Under a heading that says "ID", a slip or two is reported rather than held against the column.
+  const slips = counts && filled.includes(filled[0], 1) ? 0 : Math.max(1, distinct / 20);
+  if (counts && role !== 'ownId' && (role !== 'plainId' || index < nameColumn)) return false;
+  if (role === 'ownId' || role === 'plainId') return shared <= slips && shared < distinct;
+  const isEven = (id: string): boolean =>
+    id.length > 3 && Math.abs(id.length - filled[0].length) < 2;
+  return shared === 0 && mostOf(ids, (id) => looksLikeId(id) && (role ?? isEven(id)));
 }
 
 /** The likeliest columns, given which row is the header. */
-export function guessColumns({ rows }: Sheet, header: number): Mapping {
-  const body = rows.slice(header + 1);
-  const columns = headingsAt(rows, header)
-    .map((heading, index): Column => {
-      const values = filledCellsOf(body, index).filter((text) => !isPlaceholder(text));
-      return { index, heading, role: roleOf(heading), values };
-    })
-    .filter(({ values }) => values.length > 0);
-  const headed = namesByHeading(columns, body);
-  const names = headed.length > 0 ? headed : namesByContent(columns, body);
-  const rest = columns.filter((column) => !names.includes(column));
-  // Under headings that we can read, an unknown column of numbers is an age or a score.
-  const unknown = rest.filter(({ role, heading }) => !role && (headed.length === 0 || !heading));
-  const id = idByHeading(rest) ?? idByContent(unknown, names[0]);
-  return { header, nameColumns: names.map(({ index }) => index), idColumn: id?.index ?? null };
+export function guessColumns(sheet: Sheet, header: number): Mapping {
+  const body = sheet.rows.slice(header + 1);
+  const headings = headingsAt(sheet.rows, header);
+  const columns = headings.map((heading, index): Column => {
+    const values = body.map((row) => valueAt(row, index));
+    return { index, role: roleOf(heading, PARTICIPANTS), values, filled: values.filter(Boolean) };
+  });
+  const worded = columns.filter(({ role, filled }) => {
+    const isCertain = role?.endsWith('Name') && role !== 'likelyName';
+    return mostOf(filled, (text) => (isCertain ? /\p{L}/u.test(text) : looksLikeName(text)));
+  });
+  // A contact or a parent is the participant only where the file names nobody else.
+  const ofAnyone = worded.map((one) => ({ ...one, role: roleOf(headings[one.index], ANYONE) }));
+  const guesses = [namesByHeading(worded), namesByHeading(ofAnyone), namesByContent(ofAnyone)];
+  const nameColumns = guesses.find(({ length }) => length > 0)?.map(({ index }) => index) ?? [];
+
+  const entries = entriesOf(sheet, { header, nameColumns, idColumn: null });
+  const people = entries.filter(({ kind, name }) => kind === 'person' && name);
+  const id = ['ownId', 'plainId', 'likelyId', undefined]
+    .flatMap((role) =>
+      columns.filter((one) => one.role === role && !nameColumns.includes(one.index)),
+    )
+    .find((column) => holdsIds(column, people, nameColumns[0]));
+  return { header, nameColumns, idColumn: id?.index ?? null };
 }
 
 export function guessMapping(sheet: Sheet): Mapping {
-  const named = findNamedHeader(sheet.rows);
-  return guessColumns(sheet, named === NO_HEADER ? findUnnamedHeader(sheet.rows) : named);
-}
-
-/** A column with the same heading as the names, as when two lists stand side by side. */
-export function twinOfNameColumn({ rows }: Sheet, { header, nameColumns }: Mapping): number | null {
-  const headings = headingsAt(rows, header);
-  const twin = headings.findIndex(
-    (heading, column) =>
-      heading && heading === headings[nameColumns[0]] && !nameColumns.includes(column),
-  );
-  return twin < 0 ? null : twin;
+  return guessColumns(sheet, findHeader(sheet.rows));
 }
 
 /** The first sheet with a heading for names and someone under it, or else the longest. */
 export function guessSheet(sheets: Sheet[]): Sheet {
-  const headed = sheets.find(({ rows }) => {
-    const header = findNamedHeader(rows);
-    return header !== NO_HEADER && header < rows.length - 1;
-  });
+  const headed = sheets.find(({ rows }) => findNamedHeader(rows.slice(0, -1)) !== NO_HEADER);
   return headed ?? sheets.reduce((a, b) => (b.rows.length > a.rows.length ? b : a));
 }

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { SPREADSHEET_TYPES, takeBytes } from './picked-bytes';
-import { readSheets } from './read-sheets';
+import { readSheets } from './read-roster';
 import type { Sheet } from './sheet';
 
 export type RosterFile = { name: string; sheets: Sheet[] };

@@ -8,8 +8,8 @@ import {
 
 import type { Entry } from './entries';
 
-/** The organizer can overrule the last three by ticking the row. */
-export type Reason = SkipReason | 'unticked' | 'name_in_room' | 'not_a_person';
+/** The organizer can overrule any but a `SkipReason` by ticking the row. */
+export type Reason = SkipReason | 'unticked' | 'name_in_room' | 'header' | 'label';
 
 export type Group = 'valid' | 'skipped' | 'duplicate' | 'ignored';
 
@@ -30,7 +30,7 @@ type Member = Pick<Participant, 'name' | 'externalId'>;
 
 export function groupOf({ reason }: PreviewRow): Group {
   if (reason === null) return 'valid';
-  if (reason === 'not_a_person') return 'ignored';
+  if (reason === 'header' || reason === 'label') return 'ignored';
   return ['id_in_room', 'id_repeated', 'name_in_room'].includes(reason) ? 'duplicate' : 'skipped';
 }
 
@@ -61,8 +61,9 @@ export function previewOf(
 ): Preview {
   const namesakes = findNamesakes(entries, members);
   const rows = entries.map((entry): PreviewRow => {
-    const doubt = !entry.isPerson ? 'not_a_person' : namesakes.has(entry) ? 'name_in_room' : null;
-    const ticked = ticks.get(entry.rowNumber) ?? doubt === null;
+    const namesake = namesakes.has(entry) ? 'name_in_room' : null;
+    const doubt = entry.kind === 'person' ? namesake : entry.kind;
+    const ticked = ticks.get(entry.row.number) ?? doubt === null;
     return { ...entry, reason: ticked ? null : (doubt ?? 'unticked'), canTick: entry.name !== '' };
   });
   const ticked = rows.filter((row) => row.reason === null);
@@ -73,6 +74,6 @@ export function previewOf(
     if (skip) Object.assign(row, { reason: skip, canTick: false });
     else toAdd.push({ name, externalId });
   });
-  const skipped = rows.filter(({ reason }) => reason && reason !== 'not_a_person').length;
+  const skipped = rows.filter((row) => row.reason && groupOf(row) !== 'ignored').length;
   return { rows, toAdd, skipped };
 }

@@ -1,15 +1,8 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { read, type CellObject, type Sheet as Grid, type WorkBook } from 'xlsx';
 
-import {
-  MAX_COLUMNS,
-  MAX_SHEET_ROWS,
-  NOT_A_SPREADSHEET,
-  RosterRefusal,
-  tidyCell,
-  type Sheet,
-  type SheetRow,
-} from './sheet';
+import { MAX_COLUMNS, MAX_SHEET_ROWS, NOT_A_SPREADSHEET, RosterRefusal, tidyCell } from './sheet';
+import type { Sheet, SheetRow } from './sheet';
 
 const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
 
@@ -34,6 +27,12 @@ function unpackWithinLimit(bytes: Uint8Array): Uint8Array {
   if (!Object.keys(parts).some((name) => /^xl.workbook/i.test(name))) {
     throw new RosterRefusal(NOT_A_SPREADSHEET);
   }
+  // It also makes a cell for every place that a link covers, which may be the whole sheet.
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = strFromU8(part);
+    if (xml.includes('hyperlink '))
+      parts[name] = strToU8(xml.replace(/<(\w+:)?hyperlink [^<>]*>/g, ''));
+  }
   return zipSync(parts, { level: 0 });
 }
 
@@ -46,11 +45,11 @@ function textOf(cell: CellObject | undefined): string {
 
 function rowsOf(sheet: Grid): SheetRow[] {
   const rows: SheetRow[] = [];
-  (sheet['!data'] as CellObject[][] | undefined)?.forEach((row, index) => {
-    if (rows.length > MAX_SHEET_ROWS) return;
+  for (const [index, row] of Object.entries<CellObject[]>(sheet['!data'] ?? [])) {
+    if (rows.length > MAX_SHEET_ROWS) break;
     const cells = Array.from(row.slice(0, MAX_COLUMNS), textOf);
-    if (cells.some(Boolean)) rows.push({ number: index + 1, cells });
-  });
+    if (cells.some(Boolean)) rows.push({ number: Number(index) + 1, cells });
+  }
   return rows;
 }
 
@@ -66,11 +65,8 @@ export function readXlsx(bytes: Uint8Array): Sheet[] {
     const visible = book.SheetNames.filter((_, index) => !book.Workbook?.Sheets?.[index]?.Hidden);
     return visible.map((name) => {
       const rows = rowsOf(book.Sheets[name]);
-      const hasUnreadRows = '!fullref' in book.Sheets[name] && rows.length <= MAX_SHEET_ROWS;
-      return {
-        name,
-        rows: hasUnreadRows ? rowsOf(parse(zip, { sheets: name }).Sheets[name]) : rows,
-      };
+      const isDone = !('!fullref' in book.Sheets[name]) || rows.length > MAX_SHEET_ROWS;
+      return { name, rows: isDone ? rows : rowsOf(parse(zip, { sheets: name }).Sheets[name]) };
     });
   } catch (error) {
     throw error instanceof RosterRefusal ? error : new RosterRefusal(DAMAGED);

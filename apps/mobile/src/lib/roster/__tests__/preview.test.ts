@@ -4,10 +4,10 @@ import { previewOf } from '../preview';
 
 const entriesOf = (...rows: [string, string?, boolean?][]) =>
   rows.map(([name, externalId = '', isPerson = true], index) => ({
-    rowNumber: index + 1,
+    row: { number: index + 1, cells: [name] },
     name,
     externalId,
-    isPerson,
+    kind: isPerson ? ('person' as const) : ('label' as const),
   }));
 
 const reasons = (...args: Parameters<typeof previewOf>) =>

@@ -80,7 +80,7 @@ describe('takes no ID from', () => {
         'Name,ID number,Email\nMara Voigt,,m@example.com\nTeo Núñez,,t@example.com',
       placeholders: 'Name,ID\nMara Voigt,N/A\nTeo Núñez,N/A',
       'a numbered list': '11. Mara Voigt\n12. Teo Núñez',
-      'a list under a title': 'Judo roster\n\nMara Voigt\n\nTeo Núñez',
+      'a list under a title': 'Judo roster\n\nMara Voigt\nTeo Núñez\n\n',
       'Google Classroom':
         'Last Name,First Name,Email Address,Essay\nDate,,,5-Jan\nPoints,,,100\nClass average,,,80\nVoigt,Mara,m@example.com,90\nNúñez,Teo,t@example.com,70',
     }),
@@ -160,8 +160,8 @@ describe('refuses', () => {
     ['JSON', '[\n {"name": "Ken Ito"}\n]', /not a CSV or XLSX/],
     ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /Save it as XLSX/],
     ['a table of numbers', '12,13.5\n14,9.25\n', /No column of names/],
+    ['only companies', 'ID,Company name\n41,Voigt Tools\n57,Gil Foods', /No column of names/],
     ['only e-mail addresses', 'Email\nken@example.com\nteo@example.com', /No column of names/],
-    ['only parents’ names', 'ID,Mother name\n41,Ute Voigt\n57,Eva Gil', /No column of names/],
     ['an unclosed quote', 'Name,ID\nKen Ito,1\n"Mara Voigt,2\nTeo,3', /Row 3 has a quotation mark/],
     ['a quote that a later row closes', 'Name,ID\n"Ken,1\n"Mara",2', /Row 2 has a quotation mark/],
     ['a comma that shifts the ID', 'Name,ID\nKen Ito,1\nVoigt,Mara,2', /Row 3 has more cells/],

@@ -1,9 +1,8 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { utils, write, type WorkBook } from 'xlsx';
 
-import { readRoster } from '../read-roster';
-import { readSheets } from '../read-sheets';
+import { readRoster, readSheets } from '../read-roster';
 
 function bookOf(sheets: Record<string, unknown[][]>): WorkBook {
   const book = utils.book_new();
@@ -55,6 +54,14 @@ test('reads a row that lies far below the others', async () => {
   const book = bookOf({ Judo: judo });
   utils.sheet_add_aoa(book.Sheets.Judo, [['Mara Voigt', 57]], { origin: 'A30000' });
   expect((await readRoster(bytesOf(book))).people).toHaveLength(2);
+});
+
+test('a link over the whole sheet is passed over', async () => {
+  const parts = unzipSync(bytesOf(bookOf({ Judo: judo })));
+  const link = '<hyperlinks><hyperlink ref="A1:XFD1048576" location="Judo!A1"/></hyperlinks>';
+  const path = 'xl/worksheets/sheet1.xml';
+  parts[path] = strToU8(strFromU8(parts[path]).replace('</sheetData>', `</sheetData>${link}`));
+  expect((await readRoster(zipSync(parts))).people).toEqual([['Ken Ito', '41']]);
 });
 
 test('refuses a sheet of more than 5,000 rows', async () => {
