@@ -7,7 +7,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { postgresUrl } from '@/lib/testing/fresh-database';
 
 import { startServer, type RunningServer } from '../../../e2e/support/server-process';
-import { ACCOUNT, emptySettings, register, start } from './operator';
+import { ACCOUNT, emptySettings, register, roomOps, start } from './operator';
 
 const AS_BROWSER = { headers: { accept: 'text/html,*/*' } };
 
@@ -52,6 +52,28 @@ describe.skipIf(postgresUrl)('one port', () => {
     upload.end(Buffer.alloc(30_000_000, ' '));
     const [[reply]] = await Promise.all([once(upload, 'response'), once(upload, 'finish')]);
     expect([reply.statusCode, await json(reply)]).toMatchObject([413, { code: 'too_large' }]);
+  });
+
+  test('a large reply is compressed, whole or streamed, and a small one is not', async () => {
+    const token = await register(server.url);
+    const headers = { authorization: `Bearer ${token}`, 'accept-encoding': 'gzip, br' };
+    const ops = roomOps(Array.from({ length: 200 }, (_, index) => `Person ${index}`));
+    const pushed = await get('/sync', { method: 'POST', headers, body: JSON.stringify({ ops }) });
+    const [rooms, me] = await Promise.all([get('/rooms', { headers }), get('/me', { headers })]);
+
+    const encodings = [pushed, rooms, me].map((reply) => reply.headers.get('content-encoding'));
+    expect(encodings).toEqual(['br', 'br', null]);
+    expect((await rooms.json()).rooms[0].marks).toHaveLength(200);
+  });
+
+  test('only a caller who is signed in may send more than a form', async () => {
+    const body = JSON.stringify({ ops: [], password: 'x'.repeat(4_900_000) });
+    expect((await get('/auth/login', { method: 'POST', body })).status).toBe(413);
+    expect((await get('/sync', { method: 'POST', body })).status).toBe(401);
+  });
+
+  test('it names the command for phones', () => {
+    expect(server.output()).toContain('npm run lan');
   });
 
   test.each(['/', '/health', '/nothing'])('%s has the security headers', async (path) => {

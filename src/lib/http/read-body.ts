@@ -1,4 +1,4 @@
-import { describeInvalid, limits } from '@qr-attendance/rules';
+import { describeInvalid } from '@qr-attendance/rules';
 import type * as z from 'zod';
 
 import { ApiError } from './api-error';
@@ -10,7 +10,7 @@ export interface Allowance {
   onGrowth?: (bytes: number) => void;
 }
 
-const FORM: Allowance = { bytes: limits.bodyBytes };
+const FORM: Allowance = { bytes: 16_000 };
 
 // A body may fall this far behind the slowest pace, 8 kbit/s. Running ahead earns nothing.
 const PATIENCE_MS = 30_000;

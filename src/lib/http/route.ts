@@ -35,8 +35,15 @@ function logFailure(request: Request, error: unknown): void {
   console.error(`${request.method} ${new URL(request.url).pathname} failed:`, detail);
 }
 
+async function nextText(parts: JsonParts): Promise<IteratorResult<string>> {
+  for (;;) {
+    const part = await parts.next();
+    if (part.value !== '') return part;
+  }
+}
+
 /**
- * Asks for a part only when the caller has taken the one before. A failure before the first part is
+ * Asks for a part only when the caller has taken the one before. A failure before any text is
  * an ordinary refusal; a later one breaks the connection, so that half a reply never looks whole.
  */
 async function streamedReply(request: Request, parts: JsonParts): Promise<Response> {
@@ -50,13 +57,13 @@ async function streamedReply(request: Request, parts: JsonParts): Promise<Respon
 
   // Next never reads or cancels a reply whose caller has already gone.
   request.signal.addEventListener('abort', end);
-  const first = await parts.next();
+  const first = await nextText(parts);
   if (request.signal.aborted) await end();
 
   const body = new ReadableStream({
     start: (stream) => pass(first, stream),
     pull: (stream) =>
-      parts.next().then(
+      nextText(parts).then(
         (part) => pass(part, stream),
         (error) => {
           logFailure(request, error);

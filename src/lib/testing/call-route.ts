@@ -1,3 +1,6 @@
+import * as accountStatus from '@/app/auth/account-status/route';
+import * as changeEmailConfirm from '@/app/auth/change-email-confirm/route';
+import * as changeEmail from '@/app/auth/change-email/route';
 import * as changePassword from '@/app/auth/change-password/route';
 import * as login from '@/app/auth/login/route';
 import * as logout from '@/app/auth/logout/route';
@@ -14,6 +17,9 @@ import * as sync from '@/app/sync/route';
 import type { RouteHandler } from '@/lib/http';
 
 const routes: Record<string, Record<string, RouteHandler>> = {
+  '/auth/account-status': accountStatus,
+  '/auth/change-email': changeEmail,
+  '/auth/change-email-confirm': changeEmailConfirm,
   '/auth/change-password': changePassword,
   '/auth/login': login,
   '/auth/logout': logout,

@@ -1,50 +1,12 @@
-import { expect, test, vi } from 'vitest';
+import { setTimeout } from 'node:timers/promises';
+
+import { describe, expect, test, vi } from 'vitest';
 import * as z from 'zod';
 
 import { ApiError, readBody, route } from '..';
+import { answer, post } from './calls';
 
 const echo = route((request) => readBody(request, z.object({ text: z.string() })));
-
-function post(body: BodyInit | null, headers: HeadersInit = {}): Request {
-  const init = { method: 'POST', body, headers, duplex: 'half' };
-  return new Request('http://server.test/echo', init);
-}
-
-async function answer(response: Promise<Response>) {
-  const { status } = await response;
-  return { status, ...(await (await response).json()) };
-}
-
-test('a body that does not fit is 400 and names the field', async () => {
-  expect(await answer(echo(post('{"text":1}')))).toEqual({
-    status: 400,
-    code: 'invalid',
-    message: expect.stringMatching(/^text: /),
-  });
-});
-
-test.each([[null], ['{"text":'], [Buffer.from('{"text":"é"}', 'latin1')]])(
-  '%s is not JSON',
-  async (body) => {
-    expect(await answer(echo(post(body)))).toEqual({
-      status: 400,
-      code: 'invalid',
-      message: 'body: Not valid JSON',
-    });
-  },
-);
-
-test('a body of 5 MB is read, and one that says it is larger is not', async () => {
-  expect((await echo(post('{"text":""}'.padEnd(5_000_000)))).status).toBe(200);
-  const request = post('{}', { 'Content-Length': '5000001' });
-  expect(await answer(echo(request))).toMatchObject({ status: 413, code: 'too_large' });
-  expect(request.bodyUsed).toBe(false);
-});
-
-test('a body without an end is refused once it passes the limit', async () => {
-  const endless = new ReadableStream({ pull: (stream) => stream.enqueue(new Uint8Array(1e6)) });
-  expect(await answer(echo(post(endless)))).toMatchObject({ status: 413, code: 'too_large' });
-});
 
 test('no reply is cached', async () => {
   expect((await echo(post('{"text":""}'))).headers.get('cache-control')).toContain('no-store');
@@ -66,4 +28,53 @@ test('a failure is logged, and the caller learns nothing of it', async () => {
   });
   expect(log.mock.calls.join()).toContain('is broken');
   log.mockRestore();
+});
+
+describe('a streamed reply', () => {
+  function endless(signal?: AbortSignal) {
+    const source = { made: 0, ended: false };
+    async function* parts() {
+      try {
+        for (;;) yield `${source.made++},`;
+      } finally {
+        source.ended = true;
+      }
+    }
+    return { source, reply: route(async () => parts())(new Request(post(null), { signal })) };
+  }
+
+  const failingAfter = (...parts: string[]) =>
+    route(async () =>
+      (async function* () {
+        yield* parts;
+        throw new ApiError(503, 'busy', 'Try again');
+      })(),
+    )(post(null));
+
+  test('is made no faster than it is read, and ends when its reader does', async () => {
+    const { source, reply } = endless();
+    const reader = (await reply).body!.getReader();
+    expect(Buffer.from((await reader.read()).value!).toString()).toBe('0,');
+    await setTimeout(20);
+    expect(source).toEqual({ made: 2, ended: false });
+    await reader.cancel();
+    expect(source.ended).toBe(true);
+  });
+
+  test('ends when its caller has left before it began', async () => {
+    const { source, reply } = endless(AbortSignal.abort());
+    await reply;
+    expect(source.ended).toBe(true);
+  });
+
+  test('is an ordinary refusal if it fails before any text', async () => {
+    expect(await answer(failingAfter('', ''))).toMatchObject({ status: 503, code: 'busy' });
+  });
+
+  test('breaks off if it fails later', async () => {
+    const log = vi.spyOn(console, 'error').mockImplementation(() => {});
+    await expect((await failingAfter('[1', ',2')).text()).rejects.toThrow();
+    expect(log).toHaveBeenCalledOnce();
+    log.mockRestore();
+  });
 });
