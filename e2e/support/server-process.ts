@@ -9,6 +9,7 @@ export const COMMAND = join(__dirname, '../../dist/qr-attendance.mjs');
 /** A developer's own settings must never send a test to their real database or mail server. */
 export const NO_SETTINGS = {
   HOST: undefined,
+  HTTPS_PORT: undefined,
   DATABASE_URL: undefined,
   SMTP_URL: undefined,
   MAIL_FROM: undefined,

@@ -7,6 +7,7 @@ import { setPlan } from '@/lib/accounts/users';
 import { restoreBackup } from '@/lib/backup/restore-backup';
 import { writeBackup } from '@/lib/backup/write-backup';
 import { closeDatabase, openDatabase } from '@/lib/database/open';
+import { testMail } from '@/lib/mail/mail-test';
 import { readSettings } from '@/lib/settings';
 
 import manifest from '../../package.json';
@@ -15,7 +16,8 @@ import { serve } from './serve';
 
 const NOTES = `
 Settings are environment variables:
-  PORT, HOST           where to listen (3000, 127.0.0.1)
+  PORT, HOST           where to listen (3000, 127.0.0.1; for lan, every address)
+  HTTPS_PORT           where lan serves HTTPS (3443)
   DATA_DIR             the embedded database, signing secret and mail outbox (./data)
   DATABASE_URL         a PostgreSQL server, in place of the embedded database
   SMTP_URL, MAIL_FROM  send mail, in place of filing it in the outbox
@@ -51,6 +53,15 @@ program
   .action(() => serve(readSettings()));
 
 program
+  .command('lan')
+  .description('serve phones on the local network, over HTTPS')
+  .action(async () => {
+    // Only this command needs the certificate library, which is slow to load.
+    const { listenOnLan } = await import('./lan/listen-on-lan');
+    await serve(readSettings(), listenOnLan);
+  });
+
+program
   .command('plan')
   .description("set an account's plan")
   .argument('<email>', "the account's e-mail address")
@@ -80,6 +91,12 @@ program
     const count = await withDatabase(() => restoreBackup(file, options));
     console.log(`Restored ${accounts(count)}. Devices will send again what the backup lacks.`);
   });
+
+program
+  .command('mail-test')
+  .description('send a test message through SMTP_URL')
+  .argument('<address>')
+  .action(async (address: string) => console.log(await testMail(address)));
 
 // Not commander's default command, which would take a mistyped one for an argument of `start`.
 const given = process.argv.slice(2);

@@ -27,4 +27,6 @@ export function setSecurityHeaders(request: IncomingMessage, response: ServerRes
   protect(request, response, () =>
     response.setHeader('Permissions-Policy', 'camera=(self), microphone=(), geolocation=()'),
   );
+  // It holds for every port of a name, so from `lan` it would put /phone out of a phone's reach.
+  if ('encrypted' in request.socket) response.removeHeader('Strict-Transport-Security');
 }

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { BlockList, isIPv6 } from 'node:net';
 import { hostname, networkInterfaces } from 'node:os';
 
@@ -41,8 +42,14 @@ export function privateAddresses(interfaces = networkInterfaces()): string[] {
     .map(({ address }) => address);
 }
 
+function computerName(): string {
+  if (process.platform !== 'darwin') return hostname();
+  // A Mac takes its host name from the router, and announces another.
+  return spawnSync('scutil', ['--get', 'LocalHostName'], { encoding: 'utf8' }).stdout?.trim() ?? '';
+}
+
 /** The name that this computer's own system announces on the network, if a URL can hold it. */
-export function localName(computer = hostname()): string | undefined {
+export function localName(computer = computerName()): string | undefined {
   const [label] = computer.toLowerCase().split('.');
   const usable = /^[a-z\d]([a-z\d-]{0,61}[a-z\d])?$/.test(label) && label !== 'localhost';
   return usable ? `${label}.local` : undefined;
