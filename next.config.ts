@@ -22,7 +22,6 @@ const production: NextConfig = {
   distDir: 'dist/next',
   adapterPath: path.resolve('scripts/targets/next-adapter.mjs'),
   outputFileTracingRoot: __dirname,
-  outputFileTracingExcludes: { '*': ['dist/node_modules/**'] },
   // `npm run typecheck` does this, so that a start need not wait for it.
   typescript: { ignoreBuildErrors: true },
   webpack(config) {
@@ -35,5 +34,10 @@ const production: NextConfig = {
 };
 
 export default function configure(phase: string): NextConfig {
-  return phase === PHASE_DEVELOPMENT_SERVER ? development : production;
+  return {
+    ...(phase === PHASE_DEVELOPMENT_SERVER ? development : production),
+    // Next would otherwise write an AGENTS.md into the project, and look online for upgrades.
+    agentRules: false,
+    experimental: { agentUpgrade: false },
+  };
 }

@@ -44,7 +44,8 @@ installIfStale();
 if (task === 'command') {
   runScript('build');
   // In this very process, so that a signal sent to npm reaches the server. For the same reason
-  // `npm start` replaces its shell with `exec`; what follows its `||` is for Windows, which has none.
+  // `npm start` and `npm run lan` replace their shell with `exec`. Windows has none: it takes all
+  // before the `&` for the value of a variable, while other shells take the rest for a comment.
   process.argv.splice(2, 1);
   await import('../dist/qr-attendance.mjs');
 } else {

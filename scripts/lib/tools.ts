@@ -1,6 +1,8 @@
-import { spawn, type SpawnOptions } from 'node:child_process';
+import type { SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { delimiter, join } from 'node:path';
+// On Windows a package's command needs a shell, and so its arguments need quoting.
+import spawn from 'cross-spawn';
 
 export const ROOT = join(__dirname, '../..');
 export const APP = join(ROOT, 'apps/mobile');
@@ -16,7 +18,6 @@ export async function runTool(
   const tool = spawn(name, toolArguments, {
     cwd: ROOT,
     stdio: 'inherit',
-    shell: process.platform === 'win32',
     env: { ...process.env, PATH, ...env },
     ...options,
   });

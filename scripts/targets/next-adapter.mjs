@@ -19,7 +19,8 @@ async function exportsOf(source) {
 const adapter = {
   name: 'qr-attendance',
   async onBuildComplete({ outputs, routing, repoRoot, distDir }) {
-    const api = join(dirname(distDir), 'api');
+    const dist = dirname(distDir);
+    const api = join(dist, 'api');
     const files = new Map();
     const routes = [];
     for (const { pathname, filePath, assets, sourcePage } of outputs.appRoutes) {
@@ -32,6 +33,8 @@ const adapter = {
     }
 
     for (const [name, from] of files) {
+      // The server's own package is found where it is, further up.
+      if (from.startsWith(join(dist, 'node_modules'))) continue;
       await cp(from, join(api, name), { recursive: true, dereference: true });
     }
     const patterns = routing.dynamicRoutes.map(({ source, sourceRegex }) => ({

@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
 import { DIST, ROOT, runTool } from '../lib/tools';
+import { LICENCES, writeLicences } from './licences';
 import { libraryFile, SERVER_PACKAGE } from './server-library';
 import type { Target } from './stale';
 
@@ -12,7 +13,7 @@ const NEXT_SOURCES = ['src/app/**/*.ts', 'src/instrumentation.ts'];
 const SHARED_INPUTS = [
   'src/instrumentation.ts',
   'tsconfig.json',
-  'scripts/targets/{server,server-library}.ts',
+  'scripts/targets/{server,server-library,licences}.ts',
 ];
 
 const LAUNCHER = `#!/usr/bin/env node
@@ -30,10 +31,12 @@ const PGLITE = '@electric-sql/pglite';
 // Not a dependency of the package, since `npm install -g <git URL>` loses those.
 const FILE_LOCK = 'fs-native-extensions';
 
-/** Ships the module as one file, with its binaries where it looks for them. */
-async function shipFileLock(): Promise<void> {
+/** Ships the module as one file, with its binaries where it looks for them. Gives its sources. */
+async function shipFileLock(): Promise<string[]> {
   const [from, to] = [ROOT, DIST].map((folder) => join(folder, 'node_modules', FILE_LOCK));
-  await build({
+  const { metafile } = await build({
+    absWorkingDir: ROOT,
+    metafile: true,
     entryPoints: [from],
     outfile: join(to, 'index.js'),
     bundle: true,
@@ -45,6 +48,7 @@ async function shipFileLock(): Promise<void> {
       filter: (file) => !/^(android|ios)-/.test(basename(file)),
     });
   }
+  return Object.keys(metafile.inputs);
 }
 
 export const prismaClient: Target = {
@@ -74,8 +78,9 @@ export const command: Target = {
   inputs: ['src/{app,host,lib}', 'packages/rules/src', 'prisma', 'package.json', ...SHARED_INPUTS],
   output: MODULES,
   async build() {
-    await build({
+    const { metafile } = await build({
       absWorkingDir: ROOT,
+      metafile: true,
       entryPoints: { command: './src/host/command.ts', ...(await libraryEntries()) },
       outdir: join(MODULES, SERVER_PACKAGE),
       outExtension: { '.js': '.mjs' },
@@ -91,7 +96,11 @@ export const command: Target = {
       recursive: true,
       filter: (file) => !/\.(map|c?ts|tar\.gz)$/.test(file),
     });
-    await shipFileLock();
+    await writeLicences(join(MODULES, SERVER_PACKAGE, LICENCES), [
+      ...Object.keys(metafile.inputs),
+      ...(await shipFileLock()),
+      `node_modules/${PGLITE}`,
+    ]);
     await writeFile(join(DIST, 'qr-attendance.mjs'), LAUNCHER, { mode: 0o755 });
   },
 };
@@ -100,8 +109,14 @@ export const api: Target = {
   name: 'API',
   inputs: ['src/app', 'next.config.ts', 'scripts/targets/next-adapter.mjs', ...SHARED_INPUTS],
   output: join(DIST, 'api'),
-  // Turbopack leaves only installed packages out of a bundle.
-  build: () => runTool('next', ['build', '--webpack'], { env: { NODE_ENV: 'production' } }),
+  async build(output) {
+    // Turbopack leaves only installed packages out of a bundle.
+    await runTool('next', ['build', '--webpack'], { env: { NODE_ENV: 'production' } });
+    // Next's runtime has packages compiled into it, and does not say which.
+    const compiled = await glob('node_modules/next/dist/compiled/**/LICENSE', { cwd: ROOT });
+    const shipped = await glob('node_modules/**', { cwd: output });
+    await writeLicences(join(output, LICENCES), [...shipped, ...compiled]);
+  },
 };
 
 export const emptyDatabase: Target = {

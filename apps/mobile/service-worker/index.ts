@@ -8,7 +8,7 @@ declare const self: ServiceWorkerGlobalScope;
 // Filled in by the build.
 declare const FILES: PrecacheEntry[];
 declare const VERSION: string;
-declare const SERVER_FOLDERS: string[];
+declare const SERVER_PATHS: string[];
 
 const CACHE = `app-${VERSION}`;
 
@@ -38,7 +38,7 @@ registerRoute(
       await dropUnusedVersions();
       return serveApp(navigation);
     },
-    { denylist: [new RegExp(`^/(${SERVER_FOLDERS.join('|')})([/?]|$)`)] },
+    { denylist: [new RegExp(`^/(${SERVER_PATHS.join('|')})([/?]|$)`)] },
   ),
 );
 registerRoute('/zxing_reader.wasm', async ({ event, request }) => {
