@@ -178,6 +178,7 @@ test('ops left at sign-out wait for their own account, unseen by another', async
 
   await button(page, 'My account').click();
   await button(page, 'Sign out').click();
+  await confirm(page, 'Sign out anyway');
   await organizer.enterPassword(page);
   await expect.poll(async () => (await organizer.stored(room)).marks).toHaveLength(1);
 });

@@ -31,6 +31,9 @@ test('the account screens have no serious axe finding', async ({ page, organizer
   await codeField(page).fill(otherThan(await mailedCode(2)));
   await expect(page.getByRole('alert')).toBeVisible();
   await check(page, 'My account', 'Confirmation code');
+  await button(page, 'Wrong address?').click();
+  await check(page, 'Change e-mail');
+  await button(page, 'Close').click();
   await button(page, 'Change password').click();
   await check(page, 'Change password');
   await button(page, 'Close').click();

@@ -168,3 +168,33 @@ test("after lost replies it takes the server's countdown and ends confirmed", as
   await button(page, 'Confirm').click();
   await expect(confirmed(page)).toBeVisible();
 });
+
+test('a code that one device asked for is entered on another', async ({
+  page,
+  otherDevice,
+  mailedCode,
+}) => {
+  await askForCode(page);
+  const computer = await otherDevice();
+  await openMyAccount(computer);
+  await button(computer, 'I have a code').click();
+  await expect(shown(computer, 'We sent')).toBeHidden();
+  await codeField(computer).fill(await mailedCode());
+  await expect(confirmed(computer)).toBeVisible();
+});
+
+test('it claims no code while the mail server hangs, and then reports the failure', async ({
+  page,
+  mailbox,
+}) => {
+  mailbox.behaviour = 'hang';
+  await askForCode(page);
+  await expect.poll(() => mailbox.hanging).toHaveLength(1);
+  await button(page, 'Back').click();
+  await openMyAccount(page);
+  await askForCode(page);
+  await expect(shown(page, 'Wait 60 s to resend')).toBeVisible();
+  await expect(codeField(page)).toBeHidden();
+  mailbox.hanging.pop()!();
+  await expect(shown(page, 'The e-mail could not be sent')).toBeVisible();
+});

@@ -6,13 +6,13 @@ import { pathToFileURL } from 'node:url';
 import { expect, type Page } from '@playwright/test';
 
 import { openMailbox, type Mailbox } from '../../src/lib/testing/mailbox';
-import { button, test as base } from '../support/app';
+import { button, confirm, test as base } from '../support/app';
 import { PASSWORD } from '../support/organizer';
 import { startServer } from '../support/server-process';
 
 interface TestFixtures {
-  /** The code in the organizer's `nth` message, once it has arrived. */
-  mailedCode: (nth?: number) => Promise<string>;
+  /** The code in the `nth` message to the organizer or to `address`, once it has arrived. */
+  mailedCode: (nth?: number, address?: string) => Promise<string>;
 }
 
 interface WorkerFixtures {
@@ -61,9 +61,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker', timeout: 120_000 },
   ],
   mailedCode: ({ mailbox, organizer }, provide) =>
-    provide(async (nth = 1) => {
-      await expect.poll(() => mailbox.to(organizer.email)).toHaveLength(nth);
-      return mailbox.to(organizer.email)[nth - 1].code;
+    provide(async (nth = 1, address = organizer.email) => {
+      await expect.poll(() => mailbox.to(address)).toHaveLength(nth);
+      return mailbox.to(address)[nth - 1].code;
     }),
 });
 
@@ -71,6 +71,7 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
 export const confirmed = (page: Page) => page.getByText('Confirmed', { exact: true });
+export const choir = (page: Page) => page.getByRole('button', { name: /^Choir/ });
 export const codeField = (page: Page) => field(page, '6-digit code');
 
 export async function submitSignIn(page: Page, email: string, password = PASSWORD): Promise<void> {
@@ -82,6 +83,28 @@ export async function submitSignIn(page: Page, email: string, password = PASSWOR
 export async function openMyAccount(page: Page): Promise<void> {
   await button(page, 'My account').click();
   await expect(heading(page, 'My account')).toBeVisible();
+}
+
+/** From Rooms, for an address that is not confirmed. */
+export async function signOut(page: Page): Promise<void> {
+  await openMyAccount(page);
+  await button(page, 'Sign out').click();
+  await confirm(page, 'Sign out anyway');
+  await expect(heading(page, 'Welcome')).toBeVisible();
+}
+
+/** How many values the app keeps in this browser. */
+export function storedOnDevice(page: Page): Promise<number> {
+  return page.evaluate(
+    () =>
+      new Promise<number>((resolve) => {
+        const opening = indexedDB.open('qr-attendance');
+        opening.onsuccess = () => {
+          const count = opening.result.transaction('values').objectStore('values').count();
+          count.onsuccess = () => resolve(count.result + localStorage.length);
+        };
+      }),
+  );
 }
 
 export async function addRoom(page: Page, name: string): Promise<void> {

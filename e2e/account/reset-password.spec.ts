@@ -5,7 +5,9 @@ import { codeField, field, heading, submitSignIn, test } from './fixtures';
 
 const NEW_PASSWORD = 'battery staple';
 
-test.beforeEach(async ({ page, organizer }) => {
+test.beforeEach(async ({ page, organizer, mailbox }) => {
+  mailbox.behaviour = 'accept';
+  await page.clock.install();
   await page.goto('/');
   await field(page, 'E-mail').fill(organizer.email);
   await button(page, 'Forgot password').click();
@@ -82,6 +84,54 @@ test('a reset whose reply was lost succeeds when it is sent again', async ({
   await expect(shown(page, 'No connection')).toBeVisible();
   await button(page, 'Set new password').click();
   await expect(shown(page, 'Password changed')).toBeVisible();
+});
+
+test('it opens on the address just typed, not on the one before', async ({ page }) => {
+  await button(page, 'Send code').click();
+  await expect(codeField(page)).toBeVisible();
+  await button(page, 'Back').click();
+  await field(page, 'E-mail').fill('other@example.com');
+  await button(page, 'Forgot password').click();
+  await expect(shown(page, 'Step 1 of 2')).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue('other@example.com');
+});
+
+test('failed mail is an error, after which the first code still works', async ({
+  page,
+  mailbox,
+  mailedCode,
+  serverClock,
+}) => {
+  mailbox.behaviour = 'closed';
+  await button(page, 'Send code').click();
+  await expect(shown(page, 'The e-mail could not be sent')).toBeVisible();
+  await expect(codeField(page)).toBeHidden();
+
+  mailbox.behaviour = 'accept';
+  await button(page, 'Send code').click();
+  await expect(codeField(page)).toBeVisible();
+  mailbox.behaviour = 'refuse';
+  await serverClock.advance(61);
+  await page.clock.fastForward(61_000);
+  await button(page, 'Resend code').click();
+  await expect(shown(page, 'The e-mail could not be sent')).toBeVisible();
+  await enterCode(page, await mailedCode());
+  await expect(shown(page, 'Password changed')).toBeVisible();
+  await serverClock.advance(61);
+});
+
+test('a code from another device finishes it, and asking again at once claims none', async ({
+  page,
+  organizer,
+  mailedCode,
+}) => {
+  await organizer.api.call('POST', '/auth/reset-request', { email: organizer.email });
+  await button(page, 'I have a code').click();
+  await enterCode(page, await mailedCode());
+  await button(page, 'Forgot password').click();
+  await button(page, 'Send code').click();
+  await expect(shown(page, 'Wait 60 s to resend')).toBeVisible();
+  await expect(codeField(page)).toBeHidden();
 });
 
 test('it needs a connection', async ({ page, context }) => {

@@ -1,24 +1,19 @@
-import type { Page } from '@playwright/test';
-
-import { button, expect, shown } from '../support/app';
+import { button, confirm, expect, expectSynced, shown } from '../support/app';
 import { PASSWORD } from '../support/organizer';
-import { addRoom, field, heading, openMyAccount, submitSignIn, test } from './fixtures';
+import {
+  addRoom,
+  choir,
+  field,
+  heading,
+  loseNextReply,
+  openMyAccount,
+  signOut,
+  storedOnDevice,
+  submitSignIn,
+  test,
+} from './fixtures';
 
-const choir = (page: Page) => page.getByRole('button', { name: /Choir/ });
 const WAITING = '1 change waiting to sync';
-
-function storedOnDevice(page: Page): Promise<number> {
-  return page.evaluate(
-    () =>
-      new Promise<number>((resolve) => {
-        const opening = indexedDB.open('qr-attendance');
-        opening.onsuccess = () => {
-          const count = opening.result.transaction('values').objectStore('values').count();
-          count.onsuccess = () => resolve(count.result + localStorage.length);
-        };
-      }),
-  );
-}
 
 test('Create account explains each mistake, then goes to Rooms', async ({ page, organizer }) => {
   await page.goto('/');
@@ -49,17 +44,53 @@ test('Sign in says when there is no connection', async ({ page, context, organiz
   await expect(heading(page, 'Rooms')).toBeVisible();
 });
 
+test('a registration whose reply was lost succeeds when it is sent again', async ({
+  page,
+  organizer,
+}) => {
+  await page.goto('/create-account');
+  await field(page, 'Name').fill('Ana Lima');
+  await loseNextReply(page, '/auth/register');
+  await submitSignIn(page, `new.${organizer.email}`);
+  await expect(shown(page, 'No connection')).toBeVisible();
+  await button(page, 'Create account').click();
+  await expect(heading(page, 'Rooms')).toBeVisible();
+});
+
 test('signing out ends the token and wipes the device', async ({ page, request, organizer }) => {
+  await organizer.addRoom();
   await organizer.signIn(page);
-  await addRoom(page, 'Choir');
-  await expect(shown(page, WAITING)).toHaveCount(0);
-  await openMyAccount(page);
   const logout = page.waitForResponse('/auth/logout');
-  await button(page, 'Sign out').click();
-  await expect(heading(page, 'Welcome')).toBeVisible();
+  await signOut(page);
   const { authorization } = (await logout).request().headers();
   expect((await request.get('/me', { headers: { authorization } })).status()).toBe(401);
-  expect(await storedOnDevice(page)).toBe(0);
+  await expect.poll(() => storedOnDevice(page)).toBe(0);
+});
+
+test('signing out offline does both on reconnecting, also after a reload', async ({
+  page,
+  context,
+  request,
+  organizer,
+}) => {
+  await organizer.addRoom();
+  const sync = page.waitForRequest('/sync');
+  await organizer.signIn(page);
+  await expect(choir(page)).toBeVisible();
+  const { authorization } = (await sync).headers();
+  const tokenStatus = async () =>
+    (await request.get('/me', { headers: { authorization } })).status();
+
+  await context.setOffline(true);
+  await signOut(page);
+  await page.reload();
+  await expect(shown(page, `This device keeps the rooms of ${organizer.email}`)).toBeVisible();
+  expect(await tokenStatus()).toBe(200);
+
+  await context.setOffline(false);
+  await expect.poll(tokenStatus, { timeout: 30_000 }).toBe(401);
+  await expect.poll(() => storedOnDevice(page)).toBe(0);
+  await expect(shown(page, 'This device keeps')).toBeHidden();
 });
 
 test('signing out with changes waiting warns, and keeps them', async ({
@@ -73,46 +104,15 @@ test('signing out with changes waiting warns, and keeps them', async ({
   await openMyAccount(page);
   await button(page, 'Sign out').click();
   await expect(heading(page, `Sign out with ${WAITING}?`)).toBeVisible();
-  await button(page, 'Cancel').click();
+  await confirm(page, 'Cancel');
   await button(page, 'Sign out').click();
-  await button(page, 'Sign out anyway').click();
+  await confirm(page, 'Sign out anyway');
   await expect(heading(page, 'Welcome')).toBeVisible();
 
   await context.setOffline(false);
   await submitSignIn(page, organizer.email);
   await expect(choir(page)).toBeVisible();
-  await expect(shown(page, WAITING)).toHaveCount(0);
-});
-
-test('a changed password keeps this device in, and asks the others to sign in again', async ({
-  page,
-  otherDevice,
-  organizer,
-}) => {
-  const other = await otherDevice();
-  await organizer.signIn(page);
-  await openMyAccount(page);
-  await button(page, 'Change password').click();
-  await field(page, 'Current password').fill('guess');
-  await field(page, 'New password').fill('battery staple');
-  await page.keyboard.press('Enter');
-  await expect(shown(page, 'Wrong password')).toBeVisible();
-  await field(page, 'Current password').fill(PASSWORD);
-  await button(page, 'Change password').click();
-  await expect(heading(page, 'My account')).toBeVisible();
-
-  await addRoom(other, 'Choir');
-  await shown(other, 'Sign in again to sync').click();
-  await button(other, 'Close').click();
-  await expect(choir(other)).toBeVisible();
-  await shown(other, 'Sign in again to sync').click();
-  await expect(field(other, 'E-mail')).toHaveValue(organizer.email);
-  await submitSignIn(other, organizer.email, 'battery staple');
-  await expect(heading(other, 'Rooms')).toBeVisible();
-  await expect(shown(other, WAITING)).toHaveCount(0);
-
-  await page.goto('/');
-  await expect(choir(page)).toBeVisible();
+  await expectSynced(page);
 });
 
 test('after 90 idle days another account may sign in, and sees nothing of the first', async ({
@@ -133,29 +133,7 @@ test('after 90 idle days another account may sign in, and sees nothing of the fi
   await expect(shown(page, 'Bo Chen')).toBeVisible();
   await expect(shown(page, 'Create your first room')).toBeVisible();
 
-  await openMyAccount(page);
-  await button(page, 'Sign out').click();
+  await signOut(page);
   await submitSignIn(page, organizer.email);
   await expect(choir(page)).toBeVisible();
-});
-
-test("deletion takes the password, and erases the account and the device's copy", async ({
-  page,
-  organizer,
-}) => {
-  await organizer.signIn(page);
-  await page.route('/sync', (route) => route.abort());
-  await addRoom(page, 'Choir');
-  await openMyAccount(page);
-  await button(page, 'Confirm e-mail').click();
-  await button(page, 'Request deletion of my data').click();
-  await field(page, 'Password').fill('guess');
-  await button(page, 'Delete my account').click();
-  await expect(shown(page, 'Wrong password')).toBeVisible();
-  await field(page, 'Password').fill(PASSWORD);
-  await button(page, 'Delete my account').click();
-  await expect(shown(page, 'Your data has been deleted')).toBeVisible();
-  expect(await storedOnDevice(page)).toBe(0);
-  await submitSignIn(page, organizer.email);
-  await expect(shown(page, 'Wrong e-mail or password')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 import { accountState, restoreAccount } from './account/account-state';
+import { keepUp } from './account/upkeep';
 import { checkConnection } from './sync/link-watch';
 
 const TASK = 'send-attendance';
@@ -10,9 +11,10 @@ const TASK = 'send-attendance';
 defineTask(TASK, async () => {
   await restoreAccount();
   const sync = accountState.getState().workspace?.sync;
-  if (!sync) return BackgroundTaskResult.Success;
-  await checkConnection(sync);
-  return (await sync.now()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
+  if (sync) await checkConnection(sync);
+  const upToDate = !sync || (await sync.now());
+  await keepUp();
+  return upToDate ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
 });
 
 // Where the system forbids background work, the other triggers still send the queue.

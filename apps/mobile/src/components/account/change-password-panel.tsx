@@ -9,24 +9,28 @@ import { leaveTo } from '@/components/ui/page-heading';
 import { Panel } from '@/components/ui/panel';
 import { showToast } from '@/components/ui/toast';
 import { changePassword } from '@/lib/account/account-calls';
-import { useWorkspace } from '@/lib/workspace/hooks';
+import { useSignedIn } from '@/lib/workspace/hooks';
 
 import { knownPasswordKind, newPasswordKind, thenFocus, thenSubmit } from './field-kinds';
 import { ProblemNotice } from './problem-notice';
 import { useServerAction } from './use-server-action';
 
 export function ChangePasswordPanel(): ReactElement {
-  const workspace = useWorkspace();
-  const { busy, problem, run } = useServerAction();
+  const { user, workspace } = useSignedIn();
+  const { busy, problem, run, ifStillHere, inDoubt } = useServerAction();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(changePasswordForm),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 
   async function change(form: ChangePasswordForm): Promise<void> {
-    await changePassword(workspace, form);
+    await changePassword(
+      workspace,
+      { ...form, email: user.email },
+      inDoubt('the password was changed'),
+    );
     showToast('Password changed');
-    leaveTo('/account');
+    ifStillHere(() => leaveTo('/account'));
   }
   const submit = handleSubmit((form) => run(() => change(form)));
 

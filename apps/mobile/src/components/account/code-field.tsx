@@ -1,4 +1,4 @@
-import { codeRules } from '@qr-attendance/rules';
+import { asciiDigits, codeRules } from '@qr-attendance/rules';
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, type TextInputProps } from 'react-native';
@@ -6,14 +6,8 @@ import { StyleSheet, type TextInputProps } from 'react-native';
 import { InputField } from '@/components/ui/input-field';
 import { font, size, space } from '@/constants/theme';
 
-// Arabic, Persian and full-width digits, which some number pads type. Each run ends in 0 to 9.
-const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
-
 function digitsOf(text: string): string {
-  return text
-    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/\D/g, '')
-    .slice(0, codeRules.digits);
+  return asciiDigits(text).replace(/\D/g, '').slice(0, codeRules.digits);
 }
 
 type Props<Input extends FieldValues, Output> = TextInputProps & {

@@ -1,9 +1,9 @@
-import { codeRules } from '@qr-attendance/rules';
+import { codeRules, readableAddress } from '@qr-attendance/rules';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
-import type { SentCode } from '@/lib/account/code-flows';
+import type { SentCode } from '@/lib/account/sent-codes';
 
 type Props = {
   sent: SentCode;
@@ -13,10 +13,12 @@ type Props = {
 
 export function CodeWhereabouts({ sent, ifRegistered }: Props): ReactElement {
   const lifetime = `It lasts ${codeRules.lifetimeMinutes} minutes.`;
+  const address = readableAddress(sent.email) || 'your new address';
+  if (sent.delivery === null) return <AppText>{`Enter the code for ${address}.`}</AppText>;
   if (sent.delivery === 'outbox') {
     const subject = ifRegistered
-      ? `If ${sent.email} has an account, its code`
-      : `The code for ${sent.email}`;
+      ? `If ${address} has an account, its code`
+      : `The code for ${address}`;
     return (
       <Notice
         tone="amber"
@@ -26,7 +28,7 @@ export function CodeWhereabouts({ sent, ifRegistered }: Props): ReactElement {
     );
   }
   const news = ifRegistered
-    ? `If ${sent.email} has an account, we sent a code to it.`
-    : `We sent a code to ${sent.email}.`;
+    ? `If ${address} has an account, we sent a code to it.`
+    : `We sent a code to ${address}.`;
   return <AppText>{`${news} Check your inbox and spam folder. ${lifetime}`}</AppText>;
 }

@@ -13,6 +13,8 @@ import { ProblemNotice } from './problem-notice';
 import { useTypedAddress } from './typed-address';
 import { useServerAction } from './use-server-action';
 
+const IF_TAKEN = 'Go back to sign in, or to reset its password.';
+
 export function CreateAccountPanel(): ReactElement {
   const { busy, problem, run } = useServerAction();
   const { control, handleSubmit, setFocus } = useForm({
@@ -45,7 +47,9 @@ export function CreateAccountPanel(): ReactElement {
         {...newPasswordKind}
         {...thenSubmit(submit)}
       />
-      <ProblemNotice problem={problem} />
+      <ProblemNotice
+        problem={problem?.code === 'email_taken' ? { ...problem, detail: IF_TAKEN } : problem}
+      />
       <Button label="Create account" busy={busy} onPress={submit} />
     </Panel>
   );

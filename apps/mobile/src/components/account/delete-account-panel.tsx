@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { deleteAccountForm } from '@qr-attendance/rules';
+import { deleteAccountForm, readableAddress, type DeleteAccountForm } from '@qr-attendance/rules';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -17,20 +17,24 @@ import { useServerAction } from './use-server-action';
 
 export function DeleteAccountPanel(): ReactElement {
   const { user, workspace } = useSignedIn();
-  const { busy, problem, run } = useServerAction();
+  const { busy, problem, run, inDoubt } = useServerAction();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(deleteAccountForm),
     defaultValues: { password: '' },
   });
-  const submit = handleSubmit((form) =>
-    run(() => deleteAccount(workspace, form).then(() => showToast('Your data has been deleted'))),
-  );
+
+  async function erase(form: DeleteAccountForm): Promise<void> {
+    await deleteAccount(workspace, form, inDoubt('the account was deleted'));
+    showToast('Your data has been deleted');
+  }
+  const submit = handleSubmit((form) => run(() => erase(form)));
+
   return (
     <Panel>
       <Notice
         tone="amber"
         title="This cannot be undone"
-        detail={`The account of ${user.email} is erased at once, with all its rooms, participants and attendance, from the server and from this device. Printed cards stop working.`}
+        detail={`The account of ${readableAddress(user.email)} is erased at once, with all its rooms, participants and attendance, from the server and from your devices. Printed cards stop working.`}
       />
       <InputField
         control={control}

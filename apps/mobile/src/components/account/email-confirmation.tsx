@@ -1,74 +1,48 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { codeForm } from '@qr-attendance/rules';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { showToast } from '@/components/ui/toast';
-import { confirmationFlow, confirmEmail } from '@/lib/account/code-flows';
+import { confirmEmail, requestConfirmation } from '@/lib/account/code-flows';
+import { useAccountNote, useSentCode } from '@/lib/account/hooks';
+import { noteBroughtCode } from '@/lib/account/sent-codes';
 import { useSignedIn } from '@/lib/workspace/hooks';
-import { isCodeRefusal } from '@/lib/account/problem';
 
-import { CodeField } from './code-field';
-import { CodeWhereabouts } from './code-whereabouts';
-import { thenSubmit } from './field-kinds';
+import { CodeEntry } from './code-entry';
 import { ProblemNotice } from './problem-notice';
-import { ResendButton } from './resend-button';
-import { useSentCode } from './use-sent-code';
 import { useServerAction } from './use-server-action';
 
 /** The "Confirm e-mail" button, which gives way to the code field once a code is out. */
 export function EmailConfirmation(): ReactElement | null {
   const { user, workspace } = useSignedIn();
-  const [flow] = useState(() => confirmationFlow(workspace));
-  const { sent, send } = useSentCode(flow);
-  const { busy, problem, run } = useServerAction();
-  const { control, handleSubmit, reset, setFocus } = useForm({
-    resolver: zodResolver(codeForm),
-    defaultValues: { code: '' },
-    reValidateMode: 'onSubmit',
-  });
-
-  function startAgain(): void {
-    reset(undefined, { keepFieldsRef: true });
-    setFocus('code');
-  }
-
-  const confirm = handleSubmit((form) =>
-    run(
-      () => confirmEmail(workspace, form).then(() => showToast('E-mail confirmed')),
-      (error) => isCodeRefusal(error) && startAgain(),
-    ),
-  );
-
-  async function resend(): Promise<void> {
-    if (!(await send(user.email))) return;
-    startAgain();
-    showToast('New code requested');
-  }
+  const note = useAccountNote('confirmation-code');
+  const sent = useSentCode(note);
+  const action = useServerAction();
+  const send = (): Promise<boolean> => requestConfirmation(workspace, user.email);
 
   if (sent === undefined) return null;
   if (sent === null) {
     return (
       <>
-        <ProblemNotice problem={problem} />
-        <Button label="Confirm e-mail" busy={busy} onPress={() => run(() => send(user.email))} />
+        <ProblemNotice problem={action.problem} />
+        <Button label="Confirm e-mail" busy={action.busy} onPress={() => action.run(send)} />
+        <Button
+          small
+          look="bare"
+          label="I have a code"
+          disabled={action.busy}
+          onPress={() => action.run(() => noteBroughtCode(note, user.email))}
+        />
       </>
     );
   }
   return (
-    <>
-      <CodeWhereabouts sent={sent} />
-      <CodeField
-        control={control}
-        name="code"
-        autoFocus
-        onComplete={confirm}
-        {...thenSubmit(confirm)}
-      />
-      <ProblemNotice problem={problem} />
-      <Button label="Confirm" busy={busy} onPress={confirm} />
-      <ResendButton resendAt={sent.resendAt} disabled={busy} onPress={() => run(resend)} />
-    </>
+    <CodeEntry
+      sent={sent}
+      action={action}
+      onCode={(form) => confirmEmail(workspace, form).then(() => showToast('E-mail confirmed'))}
+      onResend={send}
+      onWrongAddress={() => router.push('/account-email')}
+    />
   );
 }

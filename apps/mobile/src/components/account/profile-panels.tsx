@@ -1,4 +1,4 @@
-import { ROOM_LIMIT_MESSAGE } from '@qr-attendance/rules';
+import { readableAddress, ROOM_LIMIT_MESSAGE } from '@qr-attendance/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { StatusLabel } from '@/components/ui/status-label';
 import { space } from '@/constants/theme';
 import { useSignedIn } from '@/lib/workspace/hooks';
 
+import { PendingChangeNotice } from './change-email-panel';
 import { EmailConfirmation } from './email-confirmation';
 
 type FactProps = { label: string; value: string; children?: ReactNode };
@@ -31,13 +32,14 @@ export function ProfilePanels(): ReactElement {
   return (
     <>
       <Panel>
-        <Fact label="E-mail" value={email}>
+        <Fact label="E-mail" value={readableAddress(email)}>
           {emailVerified ? (
             <StatusLabel tone="green" label="Confirmed" />
           ) : (
             <StatusLabel tone="amber" label="Not confirmed" />
           )}
         </Fact>
+        <PendingChangeNotice />
         {!emailVerified && <EmailConfirmation />}
       </Panel>
       <Panel>

@@ -1,6 +1,6 @@
 import { codeRules, resendWaitMessage } from '@qr-attendance/rules';
-import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -18,20 +18,37 @@ function secondsUntil(time: number): number {
   return seconds > codeRules.resendSeconds ? 0 : Math.max(0, seconds);
 }
 
-type Props = { resendAt: number; disabled: boolean; onPress: () => void };
+type Props = {
+  resendAt: number;
+  disabled: boolean;
+  onPress: () => void;
+  /** Another small button on the same line. */
+  children?: ReactNode;
+};
 
-export function ResendButton({ resendAt, disabled, onPress }: Props): ReactElement {
+export function ResendButton({ resendAt, children, ...button }: Props): ReactElement {
   const seconds = useSyncExternalStore(everyTick, () => secondsUntil(resendAt));
-  if (seconds === 0) {
-    return <Button small look="bare" label="Resend code" disabled={disabled} onPress={onPress} />;
-  }
   return (
-    <AppText ink="grey" style={styles.wait}>
-      {resendWaitMessage(seconds)}
-    </AppText>
+    <View style={styles.line}>
+      {seconds === 0 ? (
+        <Button small look="bare" label="Resend code" {...button} />
+      ) : (
+        <AppText kind="caption" ink="grey" style={styles.wait}>
+          {resendWaitMessage(seconds)}
+        </AppText>
+      )}
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wait: { minHeight: size.touch, paddingTop: space.md, textAlign: 'center' },
+  line: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    minHeight: size.touch,
+  },
+  wait: { paddingHorizontal: space.md },
 });

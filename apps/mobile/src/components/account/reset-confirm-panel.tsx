@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { resetConfirmForm } from '@qr-attendance/rules';
+import { readableAddress, resetConfirmForm } from '@qr-attendance/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,8 +8,9 @@ import { Button } from '@/components/ui/button';
 import { InputField } from '@/components/ui/input-field';
 import { Panel } from '@/components/ui/panel';
 import { showToast } from '@/components/ui/toast';
-import { resetPassword, type SentCode } from '@/lib/account/code-flows';
+import { requestReset, resetPassword } from '@/lib/account/code-flows';
 import { isCodeRefusal } from '@/lib/account/problem';
+import { noteSentCode, resetNote, type SentCode } from '@/lib/account/sent-codes';
 
 import { CodeField } from './code-field';
 import { CodeWhereabouts } from './code-whereabouts';
@@ -19,10 +20,8 @@ import { ResendButton } from './resend-button';
 import { useTypedAddress } from './typed-address';
 import { useServerAction } from './use-server-action';
 
-type Props = { sent: SentCode; send: (email: string) => Promise<boolean> };
-
-export function ResetConfirmPanel({ sent, send }: Props): ReactElement {
-  const { busy, problem, run } = useServerAction();
+export function ResetConfirmPanel({ sent }: { sent: SentCode }): ReactElement {
+  const { busy, problem, run, ifStillHere } = useServerAction();
   const { control, handleSubmit, resetField, setFocus } = useForm({
     resolver: zodResolver(resetConfirmForm),
     defaultValues: { email: sent.email, code: '', password: '' },
@@ -34,10 +33,13 @@ export function ResetConfirmPanel({ sent, send }: Props): ReactElement {
     setFocus('code');
   }
 
-  function finish(): void {
-    useTypedAddress.setState(sent.email, true);
+  function finish(): Promise<void> {
     showToast('Password changed');
-    router.dismissTo('/sign-in');
+    ifStillHere(() => {
+      useTypedAddress.setState(readableAddress(sent.email), true);
+      router.dismissTo('/sign-in');
+    });
+    return noteSentCode(resetNote, null);
   }
 
   const submit = handleSubmit((form) =>
@@ -48,7 +50,7 @@ export function ResetConfirmPanel({ sent, send }: Props): ReactElement {
   );
 
   async function resend(): Promise<void> {
-    if (!(await send(sent.email))) return;
+    if (!(await requestReset(sent.email))) return;
     clearCode();
     showToast('New code requested');
   }

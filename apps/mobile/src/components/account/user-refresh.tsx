@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { refreshUser } from '@/lib/account/account-calls';
+import { useUpkeep } from '@/lib/account/hooks';
 import { useWorkspace } from '@/lib/workspace/hooks';
 import { useSyncActivity } from '@/lib/sync/hooks';
 
@@ -11,6 +12,7 @@ const REFRESH_MS: Record<string, number | undefined> = { '/': 30_000, '/account'
 /** Keeps the cached user fresh. It runs again on each return to the foreground or the network. */
 export function UserRefresh(): null {
   const workspace = useWorkspace();
+  useUpkeep();
   const interval = REFRESH_MS[usePathname()];
   const inTouch = useSyncActivity(
     ({ connected, foreground, signedIn }) => connected && foreground && signedIn,

@@ -6,10 +6,11 @@ import { createStore } from 'zustand/vanilla';
 import { CallError } from '../api/call-error';
 import { request, type Call } from '../api/request';
 import { serverAddress } from '../api/server-address';
+import type { LocalStore } from '../store/local-store';
 import { describeStorageError } from '../store/storage-error';
 import { readStored } from '../store/stored-json';
+import { openStore, openWorkspace, type Workspace } from '../workspace/workspace';
 import { onVaultChangedElsewhere, readVault, writeVault } from './credential-vault';
-import { openWorkspace, type Workspace } from '../workspace/workspace';
 
 // One stored value, so that no kill can pair one account's token with another's queue.
 // A null token has expired: the data stays open until the organizer signs in again.
@@ -23,8 +24,6 @@ export type AccountState = {
   /** Why the account's data could not be opened. */
   failure: string | null;
 };
-
-type Erase = Parameters<Workspace['close']>[0];
 
 export const accountState = createStore<AccountState>(() => ({
   restored: false,
@@ -43,13 +42,13 @@ async function callAs<Reply>(userId: string, call: Call<Reply>): Promise<Reply> 
     return await request(serverAddress(), token, call);
   } catch (error) {
     if (error instanceof CallError && error.code === 'signed_out') {
-      await amend((known) => (known.token === token ? { ...known, token: null } : known));
+      await updateCredentials(userId, (known) => (known.token === token ? { token: null } : {}));
     }
     throw error;
   }
 }
 
-async function show(credentials: Credentials | null, erasePrevious: Erase): Promise<void> {
+async function show(credentials: Credentials | null): Promise<void> {
   const { workspace: open, credentials: before } = accountState.getState();
   let workspace = open;
   if (open?.userId !== credentials?.user.id) {
@@ -60,39 +59,56 @@ async function show(credentials: Credentials | null, erasePrevious: Erase): Prom
   if (workspace !== open || credentials?.token !== before?.token) {
     workspace?.sync.setLink({ signedIn: Boolean(credentials?.token) });
   }
-  if (workspace !== open) await open?.close(erasePrevious);
+  if (workspace !== open) await open?.close('never');
 }
 
-function replace(credentials: Credentials | null, erasePrevious: Erase): Promise<void> {
-  return turn.runExclusive(async () => {
-    await writeVault(credentials && JSON.stringify(credentials));
-    await show(credentials, erasePrevious);
-  });
+async function readCredentials(): Promise<Credentials | null> {
+  return readStored(storedCredentials, await readVault('credentials'));
 }
 
 /** Starts from what is stored, since another tab may have signed in or out. */
-function amend(update: (known: Credentials) => Credentials): Promise<void> {
+function revise(update: (known: Credentials | null) => Credentials | null): Promise<void> {
   return turn.runExclusive(async () => {
-    const known = readStored(storedCredentials, await readVault());
-    const credentials = known && update(known);
-    if (credentials !== known) await writeVault(JSON.stringify(credentials));
-    await show(credentials, 'never');
+    const known = await readCredentials();
+    const credentials = update(known);
+    if (credentials !== known)
+      await writeVault('credentials', credentials && JSON.stringify(credentials));
+    await show(credentials);
   });
 }
 
 /** Opens the account that was signed in when the app last ran. It needs no connection. */
 export async function restoreAccount(): Promise<void> {
-  await amend((known) => known).catch((error: unknown) =>
+  await revise((known) => known).catch((error: unknown) =>
     accountState.setState({ restored: true, failure: describeStorageError(error) }),
   );
 }
 
+/** An account that was open is closed, and its data stays on the device. */
 export function enterAccount(credentials: { user: User; token: string }): Promise<void> {
-  return replace(credentials, 'unless-ops-wait');
+  return revise(() => credentials);
 }
 
-export function leaveAccount(erase: Exclude<Erase, 'never'>): Promise<void> {
-  return replace(null, erase);
+/** Lends the data of an account that is not signed in. Null, with nothing done, if it is. */
+export function withClosedStore<Result>(
+  userId: string,
+  work: (store: LocalStore) => Promise<Result>,
+): Promise<Result | null> {
+  return turn.runExclusive(async () => {
+    if ((await readCredentials())?.user.id === userId) return null;
+    const store = await openStore(userId);
+    // It refuses to close twice, and `work` may have closed it.
+    return work(store).finally(() => store.close('never').catch(() => {}));
+  });
+}
+
+/** Closes this account, and never one that has taken its place meanwhile. */
+export async function leaveAccount(
+  erase: 'never' | 'always',
+  userId = accountState.getState().workspace?.userId,
+): Promise<void> {
+  await revise((known) => (known?.user.id === userId ? null : known));
+  if (userId && erase === 'always') await withClosedStore(userId, (store) => store.close(erase));
 }
 
 /** Changes what is stored for this account, unless it has been signed out meanwhile. */
@@ -100,7 +116,7 @@ export function updateCredentials(
   userId: string,
   update: (known: Credentials) => Partial<Credentials>,
 ): Promise<void> {
-  return amend((known) => (known.user.id === userId ? { ...known, ...update(known) } : known));
+  return revise((known) => (known?.user.id === userId ? { ...known, ...update(known) } : known));
 }
 
 onVaultChangedElsewhere(() => void restoreAccount());

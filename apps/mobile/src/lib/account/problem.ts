@@ -5,7 +5,7 @@ import { CallError, CONNECT_TO_CONTINUE, isUnreachable, NO_CONNECTION } from '..
 import { describeStorageError } from '../store/storage-error';
 
 /** What went wrong, and the way forward. */
-export type Problem = { title: string; detail?: string };
+export type Problem = { title: string; detail?: string; code?: string };
 
 const incorrectCode = z.object({ triesLeft: z.number() });
 
@@ -31,14 +31,18 @@ export function describeProblem(error: unknown): Problem {
         title: error.message,
         detail: `A code lasts ${codeRules.lifetimeMinutes} minutes. Ask for a new one.`,
       };
-    case 'email_taken':
-      return { title: error.message, detail: 'Go back to sign in, or to reset its password.' };
+    case 'signed_out':
+      return { title: 'Sign in again to continue', code: error.code };
     default:
-      return { title: error.message };
+      return { title: error.message, code: error.code };
   }
 }
 
 /** True when the typed code is of no more use, unlike after a lost connection. */
 export function isCodeRefusal(error: unknown): boolean {
   return error instanceof CallError && error.code.startsWith('code_');
+}
+
+export function isRefusal(error: unknown, code: string): error is CallError {
+  return error instanceof CallError && error.code === code;
 }

@@ -17,12 +17,12 @@ export type Workspace = {
   close: LocalStore['close'];
 };
 
+export function openStore(userId: string): Promise<LocalStore> {
+  return LocalStore.open({ storage: openDeviceStorage(userId), clock: () => Date.now(), newId });
+}
+
 export async function openWorkspace(userId: string, call: Caller): Promise<Workspace> {
-  const store = await LocalStore.open({
-    storage: openDeviceStorage(userId),
-    clock: () => Date.now(),
-    newId,
-  });
+  const store = await openStore(userId);
   const sync = new SyncScheduler(store, new SyncClient(store, call));
   const stopWatching = watchLink(sync);
   return {

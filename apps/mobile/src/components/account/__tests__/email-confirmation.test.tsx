@@ -1,103 +1,33 @@
-import type { User } from '@qr-attendance/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios from 'axios';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus } from 'react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
-import SignedInLayout from '@/app/(signed-in)/_layout';
-import AccountScreen from '@/app/(signed-in)/account';
 import {
-  accountState,
-  enterAccount,
-  leaveAccount,
-  restoreAccount,
-} from '@/lib/account/account-state';
+  answers,
+  bodiesTo,
+  codeField,
+  goOffline,
+  killAndReopen,
+  moveTo,
+  ok,
+  open,
+  press,
+  refusal,
+  settle,
+  type,
+  user,
+  withPhone,
+  type Answer,
+} from './phone';
 
 const REQUEST = '/auth/verify-request';
 const CONFIRM = '/auth/verify-confirm';
-
-const user: User = {
-  id: 'ana',
-  name: 'Ana Lima',
-  email: 'ana@example.com',
-  emailVerified: false,
-  plan: 'free',
-  createdAt: '2027-01-05T09:00:00.000Z',
-};
-
-type Answer = { status: number; data: object; headers?: object };
-const ok = (data: object): Answer => ({ status: 200, data });
-const refusal = (status: number, code: string, message: string, more = {}): Answer => ({
-  status,
-  data: { code, message, ...more },
-});
 const confirmed = ok({ user: { ...user, emailVerified: true } });
 
-/** A path without an answer has no connection. */
-let answers: Record<string, Answer | Promise<Answer> | undefined>;
-let sent: { url?: string; data?: unknown }[];
-const bodiesTo = (path: string) => sent.filter(({ url }) => url === path).map(({ data }) => data);
-
-const settle = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-const codeField = () => screen.getByLabelText('6-digit code');
-
-async function press(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
-
-async function type(text: string) {
-  fireEvent.changeText(codeField(), text);
-  await settle();
-}
-
-async function moveTo(state: AppStateStatus) {
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, tell]) => tell(state)));
-  await settle();
-}
-
-async function open() {
-  const blank = () => null;
-  const sheets = ['new-room', 'sync-status', 'account-password', 'account-deletion'];
-  const now = Date.now();
-  renderRouter(
-    {
-      _layout: SignedInLayout,
-      account: AccountScreen,
-      ...Object.fromEntries(['index', ...sheets].map((name) => [name, blank])),
-    },
-    { initialUrl: '/account' },
-  );
-  // renderRouter installs a clock of its own.
-  jest.setSystemTime(now);
-  await settle();
-}
-
-async function killAndReopen(afterMilliseconds: number) {
-  screen.unmount();
-  await accountState.getState().workspace?.close('never');
-  accountState.setState(accountState.getInitialState());
-  jest.setSystemTime(Date.now() + afterMilliseconds);
-  await restoreAccount();
-  await open();
-}
-
+withPhone();
 beforeEach(async () => {
-  jest.useFakeTimers();
-  jest.mocked(AppState.addEventListener).mockClear();
-  sent = [];
-  answers = { [REQUEST]: ok({ delivery: 'smtp' }), [CONFIRM]: confirmed };
-  jest.spyOn(axios, 'request').mockImplementation(async (call) => {
-    sent.push(call);
-    const answer = await answers[call.url ?? ''];
-    if (!answer) throw new Error('Network Error');
-    return { headers: {}, ...answer };
-  });
-  await enterAccount({ user, token: 'token' });
+  Object.assign(answers, { [REQUEST]: ok({ delivery: 'smtp' }), [CONFIRM]: confirmed });
   await open();
 });
-
-afterEach(() => leaveAccount('always'));
 
 it('opens a one-time-code number pad that names the address', async () => {
   expect(screen.getByText('Not confirmed')).toBeOnTheScreen();
@@ -110,12 +40,15 @@ it('opens a one-time-code number pad that names the address', async () => {
   });
 });
 
-it.each([' 012 345 ', '012345 is your code', '٠١٢٣٤٥'])('takes %j as 012345', async (text) => {
-  await press('Confirm e-mail');
-  await type(text);
-  expect(bodiesTo(CONFIRM)).toEqual([{ code: '012345' }]);
-  expect(screen.getByText('Confirmed')).toBeOnTheScreen();
-});
+it.each([' 012 345 ', '012345 is your code', '٠١٢٣٤٥', '০১২৩৪৫'])(
+  'takes %j as 012345',
+  async (text) => {
+    await press('Confirm e-mail');
+    await type(text);
+    expect(bodiesTo(CONFIRM)).toEqual([{ code: '012345' }]);
+    expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+  },
+);
 
 it('submits once, on the sixth digit', async () => {
   answers[CONFIRM] = new Promise(() => {});
@@ -150,12 +83,23 @@ it('offers a fresh start a day later', async () => {
 });
 
 it("counts down from the server's Retry-After", async () => {
-  const wait = refusal(429, 'resend_wait', 'Wait 60 s to resend', { delivery: 'smtp' });
+  const wait = refusal(429, 'resend_wait', 'Wait 60 s to resend', {
+    delivery: 'smtp',
+    codeSent: true,
+  });
   answers[REQUEST] = { ...wait, headers: { 'retry-after': '17' } };
   await press('Confirm e-mail');
   await settle(1000);
   expect(screen.getByText('Wait 16 s to resend')).toBeOnTheScreen();
   expect(codeField()).toBeOnTheScreen();
+});
+
+it('takes a wait without a usable code for no code', async () => {
+  const wait = { delivery: 'smtp', codeSent: false };
+  answers[REQUEST] = refusal(429, 'resend_wait', 'Wait 60 s to resend', wait);
+  await press('Confirm e-mail');
+  expect(screen.getByText('Wait 60 s to resend')).toBeOnTheScreen();
+  expect(screen.queryByText(/We sent/)).toBeNull();
 });
 
 it.each([
@@ -187,12 +131,12 @@ it.each([
 
 it('keeps the code without a connection, and stays confirmed offline afterwards', async () => {
   await press('Confirm e-mail');
-  answers = {};
+  goOffline();
   await type('012345');
   expect(screen.getByText('No connection')).toBeOnTheScreen();
   answers[CONFIRM] = confirmed;
   await press('Confirm');
-  answers = {};
+  goOffline();
   await killAndReopen(1000);
   expect(screen.getByText('Confirmed')).toBeOnTheScreen();
 });
@@ -211,7 +155,8 @@ it('goes on when the storage is full', async () => {
 });
 
 it('ends on Confirmed when another device was first', async () => {
-  answers = { [REQUEST]: refusal(409, 'already_verified', 'Confirmed before'), '/me': confirmed };
+  answers[REQUEST] = refusal(409, 'already_verified', 'Confirmed before');
+  answers['/me'] = confirmed;
   await press('Confirm e-mail');
   expect(screen.getByText('Confirmed')).toBeOnTheScreen();
 });
