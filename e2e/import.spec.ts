@@ -120,6 +120,80 @@ test('trying again after a lost reply adds nobody twice', async ({ page, context
   expect(await peopleOnServer(organizer)).toEqual(['Mara Voigt/', 'Teo Núñez/']);
 });
 
+test('a guess can be undone where it costs someone, and Add comes before the rows', async ({
+  page,
+  organizer,
+}) => {
+  await openImport(page, organizer);
+  await chooseFile(page, 'Judo 2027\nName,ID\nKen Ito,41\nUte Ito,41\nJan Smit,57\nTotal,3');
+  await expect(page.getByRole('button', { name: 'Not people 3' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Judo 2027' })).not.toBeChecked();
+  await expect(page.getByText('1 row left out for the ID')).toBeVisible();
+  await expectAccessible(page, 'import-held-back');
+  await press(page, 'External ID: None');
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(page.getByText('Row and ID')).toBeVisible();
+  await page.getByRole('button', { name: 'Change file' }).focus();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
+  for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByText('3 added, 0 skipped')).toBeVisible();
+});
+
+test('a failing sync is named, and never leaves the room looking empty', async ({
+  page,
+  context,
+  organizer,
+}) => {
+  let syncFails = false;
+  const failure = { status: 500, json: { code: 'internal', message: 'The disk is full' } };
+  await context.route('**/sync', (route) =>
+    syncFails ? route.fulfill(failure) : route.fallback(),
+  );
+  await context.route('**/import', (route) => {
+    syncFails = true;
+    return route.fallback();
+  });
+  await openImport(page, organizer);
+  await chooseFile(page, TWO_PEOPLE);
+  syncFails = true;
+  await press(page, 'Add 2 participants');
+  await expect(
+    page.getByText('Nobody was added, because syncing failed: The disk is full'),
+  ).toBeVisible();
+
+  syncFails = false;
+  await press(page, 'Add 2 participants');
+  await expect(page.getByText('2 added, 0 skipped')).toBeVisible();
+  await expect(page.getByText('Not on this device yet')).toBeVisible();
+  await expectAccessible(page, 'import-not-pulled');
+  await press(page, 'Done');
+  await page.reload();
+  await expect(page.getByText('Could not load')).toBeVisible();
+  await expect(page.getByText('No participants yet')).toBeHidden();
+
+  syncFails = false;
+  await expect(page.getByRole('button', { name: 'Mara Voigt' })).toBeVisible({ timeout: 30_000 });
+});
+
+test('a 429 holds Try again back for as long as the server asks', async ({
+  page,
+  context,
+  organizer,
+}) => {
+  await openImport(page, organizer);
+  const json = { code: 'too_many_writes', message: 'Too many changes', retryAfterSeconds: 3 };
+  const busy = { status: 429, headers: { 'retry-after': '3' }, json };
+  await context.route('**/import', (route) => route.fulfill(busy), { times: 1 });
+  await chooseFile(page, TWO_PEOPLE);
+  await press(page, 'Add 2 participants');
+  await expect(page.getByRole('button', { name: /^Try again in \d s$/ })).toBeDisabled();
+  await expect(page.getByText('Too many changes')).toBeVisible();
+  await press(page, /^Try again$/);
+  await expect(page.getByText('2 added, 0 skipped')).toBeVisible();
+});
+
 test('a room made offline takes an import once connected', async ({ page, context, organizer }) => {
   await organizer.signIn(page);
   await context.setOffline(true);

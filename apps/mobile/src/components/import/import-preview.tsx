@@ -8,6 +8,7 @@ import { NumberTiles } from '@/components/ui/number-tiles';
 import { ListPage } from '@/components/ui/page';
 import type { HeadingProps } from '@/components/ui/page-heading';
 import { Pills } from '@/components/ui/pills';
+import { useWide } from '@/components/ui/use-wide';
 import { space } from '@/constants/theme';
 import { plural } from '@/lib/plural';
 import { entriesOf, problemWith } from '@/lib/roster/entries';
@@ -15,17 +16,11 @@ import { groupOf, previewOf, type Group } from '@/lib/roster/preview';
 import type { ImportChoice } from '@/lib/roster/send-import';
 import { useInRoom } from '@/lib/store/hooks';
 
+import { HeldBackNotices } from './held-back-notices';
 import { MappingPanel } from './mapping-panel';
 import { PreviewLine } from './preview-line';
 import { useImportBlocker } from './use-import-blocker';
 import type { RosterDraft } from './use-roster-draft';
-
-const FILTERS: { value: Group | null; label: string }[] = [
-  { value: null, label: 'All' },
-  { value: 'valid', label: 'Valid' },
-  { value: 'skipped', label: 'Skipped' },
-  { value: 'duplicate', label: 'Duplicates' },
-];
 
 type Props = {
   heading: HeadingProps;
@@ -46,13 +41,13 @@ export function ImportPreview({
 }: Props): ReactElement {
   const { file, sheet, mapping, ticks } = draft;
   const members = useInRoom(useRoom().id, (contents) => contents.participants());
+  const wide = useWide();
   const blocker = useImportBlocker();
   const [filter, setFilter] = useState<Group | null>(null);
   const entries = useMemo(() => entriesOf(sheet, mapping), [sheet, mapping]);
   const problem = problemWith(sheet, mapping, entries);
   const { rows, toAdd } = previewOf(problem ? [] : entries, members, ticks);
   const rowsIn = (group: Group): typeof rows => rows.filter((row) => groupOf(row) === group);
-  const namesakes = rows.filter((row) => row.reason === 'name_in_room').length;
   const warning = blocker ?? error;
 
   return (
@@ -60,19 +55,21 @@ export function ImportPreview({
       {...heading}
       subtitle={file.name}
       items={filter ? rowsIn(filter) : rows}
-      keyOf={(row) => String(row.rowNumber)}
+      keyOf={(row) => String(row.source.number)}
       renderRow={(row) => (
         <PreviewLine
           row={row}
           onTick={(ticked) =>
-            onChange({ ...draft, ticks: new Map(ticks).set(row.rowNumber, ticked) })
+            onChange({ ...draft, ticks: new Map(ticks).set(row.source.number, ticked) })
           }
         />
       )}
-      footer={
-        <View style={styles.foot}>
+      columns={['Name', 'Row and ID', 'Status']}
+      // Above the rows, so that the keyboard reaches Add without passing through them.
+      pinned={
+        <>
           {warning ? <Notice role="alert" tone="amber" title={warning} /> : null}
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, wide && styles.atLeft]}>
             <Button look="soft" label="Change file" onPress={onPickFile} />
             <Button
               label={`Add ${plural(toAdd.length, 'participant')}`}
@@ -81,7 +78,7 @@ export function ImportPreview({
               style={styles.confirm}
             />
           </View>
-        </View>
+        </>
       }
     >
       <MappingPanel draft={draft} onChange={onChange} />
@@ -96,14 +93,22 @@ export function ImportPreview({
               { label: 'Duplicates', value: rowsIn('duplicate').length, tone: 'amber' },
             ]}
           />
-          {namesakes > 0 && (
-            <Notice
-              tone="amber"
-              title={`${plural(namesakes, 'name')} already in this room`}
-              detail="Left unticked. Tick anyone who is a different person."
-            />
-          )}
-          <Pills label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+          <HeldBackNotices
+            rows={rows}
+            onDropIds={() => onChange({ ...draft, mapping: { ...mapping, idColumn: null } })}
+          />
+          <Pills<Group | null>
+            label="Show"
+            options={[
+              { value: null, label: 'All', count: rows.length },
+              { value: 'valid', label: 'Valid' },
+              { value: 'skipped', label: 'Skipped' },
+              { value: 'duplicate', label: 'Duplicates' },
+              { value: 'ignored', label: 'Not people', count: rowsIn('ignored').length },
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
         </>
       )}
     </ListPage>
@@ -111,7 +116,7 @@ export function ImportPreview({
 }
 
 const styles = StyleSheet.create({
-  foot: { flex: 1, gap: space.sm },
   buttons: { flexDirection: 'row', gap: space.sm },
+  atLeft: { maxWidth: 420 },
   confirm: { flex: 1 },
 });

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
+import type { Mapping } from '@/lib/roster/entries';
 import { headingsAt, NO_HEADER } from '@/lib/roster/header-row';
-import { guessColumns, twinOfNameColumn, type Mapping } from '@/lib/roster/mapping';
+import { guessColumns } from '@/lib/roster/mapping';
 import { columnLetter, filledCellsOf, HEADER_SEARCH_ROWS, type Sheet } from '@/lib/roster/sheet';
 
 import { Choosers, type Chooser } from './choosers';
@@ -26,6 +27,15 @@ function columnOptions({ rows }: Sheet, header: number): Chooser['options'] {
     const text = heading || filledCellsOf(body, column)[0];
     return text ? { value: column, label: `${columnLetter(column)}: ${text.slice(0, 32)}` } : [];
   });
+}
+
+/** A column with the same heading as the names, as when two lists stand side by side. */
+function twinOfNameColumn({ rows }: Sheet, { header, nameColumns }: Mapping): number | null {
+  const headings = headingsAt(rows, header);
+  const twin = headings.findIndex(
+    (text, column) => text && text === headings[nameColumns[0]] && !nameColumns.includes(column),
+  );
+  return twin < 0 ? null : twin;
 }
 
 type Props = { draft: RosterDraft; onChange: (draft: RosterDraft) => void };

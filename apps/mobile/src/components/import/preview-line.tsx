@@ -1,11 +1,9 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/row';
 import { StatusLabel } from '@/components/ui/status-label';
 import { TickRow } from '@/components/ui/tick-row';
-import { useWide } from '@/components/ui/use-wide';
 import { groupOf, type PreviewRow, type Reason } from '@/lib/roster/preview';
 
 const REASONS: Record<Reason, string> = {
@@ -15,24 +13,26 @@ const REASONS: Record<Reason, string> = {
   id_in_room: 'ID already in room',
   id_repeated: 'ID repeated in file',
   name_in_room: 'Name already in room',
-  not_a_person: 'Not a person',
+  header: 'Header or title',
+  label: 'Not a person',
   unticked: 'Unticked',
 };
 
 type Props = { row: PreviewRow; onTick: (ticked: boolean) => void };
 
 export function PreviewLine({ row, onTick }: Props): ReactElement {
+  const { number, cells } = row.source;
+  // A row that gives no person is known by its cells.
+  const isPerson = row.kind === 'person' && row.name !== '';
+  const detail = isPerson
+    ? row.externalId && `ID ${row.externalId}`
+    : cells.filter(Boolean).join(', ').slice(0, 60);
   const words = {
     title: row.name || '(no name)',
-    caption: `Row ${row.rowNumber}${row.externalId && ` · ID ${row.externalId}`}`,
+    caption: detail ? `Row ${number} · ${detail}` : `Row ${number}`,
   };
   const tone = groupOf(row) === 'duplicate' ? 'amber' : 'grey';
-  const wide = useWide();
-  const label = (
-    <View style={wide && styles.column}>
-      {row.reason && <StatusLabel tone={tone} label={REASONS[row.reason]} />}
-    </View>
-  );
+  const label = row.reason && <StatusLabel tone={tone} label={REASONS[row.reason]} />;
   return row.canTick ? (
     <TickRow {...words} ticked={row.reason === null} onChange={onTick}>
       {label}
@@ -43,7 +43,3 @@ export function PreviewLine({ row, onTick }: Props): ReactElement {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { alignItems: 'flex-end', minWidth: 170 },
-});

@@ -13,20 +13,23 @@ import {
 export type ImportState =
   | { step: 'choosing'; error?: string }
   | { step: 'sending' }
-  /** The server may have added the people, so only the very same attempt may follow. */
-  | { step: 'unanswered'; error: string; retry: () => void }
+  /** This try or an earlier one may have added the people, so only the same attempt may follow. */
+  | { step: 'unconfirmed'; error: string; waitSeconds: number; retry: () => void }
   | { step: 'done'; result: ImportReply };
 
 function describe(error: unknown): string {
-  if (isUnreachable(error)) return CONNECT_TO_CONTINUE;
   if (!(error instanceof CallError)) return 'The import failed. Try again.';
+  if (isUnreachable(error)) return CONNECT_TO_CONTINUE;
   return error.code === 'unknown_room'
     ? 'This room is not on the server. Open its sync problem on the Rooms screen.'
     : error.message;
 }
 
+/** A 429 only puts the import off. */
 function wasRefused(error: unknown): boolean {
-  return error instanceof CallError && !isUnreachable(error) && (error.reply?.status ?? 500) < 500;
+  const status =
+    (error instanceof CallError && !isUnreachable(error) && error.reply?.status) || 500;
+  return status < 500 && status !== 429;
 }
 
 export function useImport(roomId: string): [ImportState, (choice: ImportChoice) => void] {
@@ -38,10 +41,12 @@ export function useImport(roomId: string): [ImportState, (choice: ImportChoice) 
     setState({ step: 'sending' });
     sendImport(workspace, attempt).then(
       (result) => setState({ step: 'done', result }),
-      (error: unknown) =>
-        wasRefused(error)
-          ? refuse(error)
-          : setState({ step: 'unanswered', error: describe(error), retry: () => send(attempt) }),
+      (error: unknown) => {
+        if (wasRefused(error)) return refuse(error);
+        const waitSeconds = (error instanceof CallError && error.reply?.retryAfterSeconds) || 0;
+        const retry = (): void => send(attempt);
+        setState({ step: 'unconfirmed', error: describe(error), waitSeconds, retry });
+      },
     );
   }
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { guessMapping, guessSheet, type Mapping } from '@/lib/roster/mapping';
+import type { Mapping } from '@/lib/roster/entries';
+import { guessMapping, guessSheet } from '@/lib/roster/mapping';
 import { pickRosterFile, type RosterFile } from '@/lib/roster/pick-file';
 import { RosterRefusal, type Sheet } from '@/lib/roster/sheet';
 

@@ -8,11 +8,14 @@ import { showToast } from '@/components/ui/toast';
 import { color, corner, space, tint } from '@/constants/theme';
 import type { PrintDocument, Progress } from '@/lib/print/document';
 import { releasePdf } from '@/lib/print/printer';
+import { useLocal } from '@/lib/store/hooks';
+import { isComplete } from '@/lib/store/sync-record';
 
 type Props = {
   label: string;
   icon: LucideIcon;
   look?: 'solid' | 'soft';
+  small?: boolean;
   /** Null while there is nothing to print. */
   build: ((progress: Progress) => Promise<PrintDocument>) | null;
   deliver: (built: PrintDocument) => Promise<void>;
@@ -23,6 +26,7 @@ type Props = {
 /** Builds a document with its progress in view, and gives up if the screen is left. */
 export function PdfButton({ build, deliver, children, ...button }: Props): ReactElement {
   const [percent, setPercent] = useState<number | null>(null);
+  const complete = useLocal(({ record }) => isComplete(record));
   const job = useRef<AbortController>(null);
   useEffect(
     () => () => {
@@ -43,7 +47,8 @@ export function PdfButton({ build, deliver, children, ...button }: Props): React
         return signal.aborted ? undefined : deliver(built);
       })
       .catch((error: Error) => {
-        if (!signal.aborted) showToast('The PDF could not be made', 'red', error.message);
+        if (!signal.aborted)
+          showToast('The PDF could not be made', { tone: 'red', detail: error.message });
       })
       .finally(() => setPercent(null));
   }
@@ -66,13 +71,18 @@ export function PdfButton({ build, deliver, children, ...button }: Props): React
           <AppText kind="caption" ink="grey">{`Preparing the PDF, ${percent}%`}</AppText>
         </View>
       )}
-      <Button {...button} disabled={!build} busy={percent !== null} onPress={start} />
+      {!complete && (
+        <AppText kind="caption" ink="amber">
+          No PDF until everything has loaded
+        </AppText>
+      )}
+      <Button {...button} disabled={!build || !complete} busy={percent !== null} onPress={start} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { flexBasis: 200, flexGrow: 1, gap: space.sm },
+  stack: { flexGrow: 1, gap: space.sm },
   progress: { gap: space.xs },
   track: { backgroundColor: tint.blue.wash, borderRadius: corner.round, overflow: 'hidden' },
   filled: { backgroundColor: color.brand, height: space.sm },

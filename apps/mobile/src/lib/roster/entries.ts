@@ -10,7 +10,7 @@ export type Mapping = { header: number; nameColumns: number[]; idColumn: number 
 
 /** A `label` is a total, a footnote or a gradebook's own row. */
 type Kind = 'person' | 'header' | 'label';
-export type Entry = { row: SheetRow; kind: Kind; name: string; externalId: string };
+export type Entry = { source: SheetRow; kind: Kind; name: string; externalId: string };
 
 /** A longer run of empty rows is space, and not a list's missing names. */
 const MAX_BLANKS = 10;
@@ -23,7 +23,7 @@ export function valueAt({ cells }: SheetRow, column: number): string {
 
 /** Among numbered IDs, a word or a zero that several people share stands for a missing one. */
 export function idsIn(entries: Entry[], column: number): string[] {
-  const ids = entries.map(({ row }) => valueAt(row, column).replace(/^(none|pending)$/i, ''));
+  const ids = entries.map(({ source }) => valueAt(source, column).replace(/^(none|pending)$/i, ''));
   if (!ids.some((id) => DIGIT.test(id))) return ids;
   const bearers = new Map(ids.map((id, at) => [id, entries[at].name]));
   const shared = new Set(ids.filter((id, at) => bearers.get(id) !== entries[at].name));
@@ -34,9 +34,10 @@ export function idsIn(entries: Entry[], column: number): string[] {
 function withBlanks(entry: Entry, index: number, entries: Entry[]): Entry[] {
   const above = entries[index - 1];
   const blanks: Entry[] = [];
-  if (above?.kind !== 'person' || entry.row.number - above.row.number > MAX_BLANKS) return [entry];
-  for (let number = above.row.number + 1; number < entry.row.number; number++) {
-    blanks.push({ ...above, name: '', externalId: '', row: { number, cells: [] } });
+  if (above?.kind !== 'person' || entry.source.number - above.source.number > MAX_BLANKS)
+    return [entry];
+  for (let number = above.source.number + 1; number < entry.source.number; number++) {
+    blanks.push({ ...above, name: '', externalId: '', source: { number, cells: [] } });
   }
   return entry.kind === 'person' ? [...blanks, entry] : [entry];
 }
@@ -55,9 +56,10 @@ export function entriesOf({ rows }: Sheet, { header, nameColumns, idColumn }: Ma
   }
   const entries = rows.map((row, index): Entry => {
     const name = nameColumns.flatMap((column) => valueAt(row, column) || []).join(' ');
-    return { row, kind: kindOf(row, index, name), name, externalId: '' };
+    return { source: row, kind: kindOf(row, index, name), name, externalId: '' };
   });
-  if (idColumn !== null) idsIn(entries, idColumn).forEach((id, at) => (entries[at].externalId = id));
+  if (idColumn !== null)
+    idsIn(entries, idColumn).forEach((id, at) => (entries[at].externalId = id));
   // Canvas has a row without a label above "Points Possible".
   const [first, second] = entries.slice(header + 1);
   if (second?.kind === 'label' && !first.name && !first.externalId) first.kind = 'label';
@@ -69,7 +71,7 @@ export function entriesOf({ rows }: Sheet, { header, nameColumns, idColumn }: Ma
 
 /** Why these entries cannot be imported, if there is a reason. */
 export function problemWith({ rows }: Sheet, mapping: Mapping, entries: Entry[]): string | null {
-  const people = entries.filter(({ kind, row }) => kind === 'person' && row.cells.length > 0);
+  const people = entries.filter(({ kind, source }) => kind === 'person' && source.cells.length > 0);
   if (rows.length > MAX_SHEET_ROWS || people.length > limits.importRows) {
     return `This file has more than ${limits.importRows.toLocaleString('en')} rows. Split it and import the parts one by one.`;
   }
@@ -78,5 +80,5 @@ export function problemWith({ rows }: Sheet, mapping: Mapping, entries: Entry[])
   if (!entries.some(({ name }) => name)) return 'No column of names was found in this file.';
   const shortened = people.find(({ externalId }) => SHORTENED.test(externalId));
   if (!shortened) return null;
-  return `The ID in cell ${columnLetter(mapping.idColumn ?? 0)}${shortened.row.number} was shortened to ${shortened.externalId} when the file was saved. Import the original XLSX file, or format the column as text and enter the IDs again.`;
+  return `The ID in cell ${columnLetter(mapping.idColumn ?? 0)}${shortened.source.number} was shortened to ${shortened.externalId} when the file was saved. Import the original XLSX file, or format the column as text and enter the IDs again.`;
 }

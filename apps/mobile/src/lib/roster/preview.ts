@@ -63,7 +63,7 @@ export function previewOf(
   const rows = entries.map((entry): PreviewRow => {
     const namesake = namesakes.has(entry) ? 'name_in_room' : null;
     const doubt = entry.kind === 'person' ? namesake : entry.kind;
-    const ticked = ticks.get(entry.row.number) ?? doubt === null;
+    const ticked = ticks.get(entry.source.number) ?? doubt === null;
     return { ...entry, reason: ticked ? null : (doubt ?? 'unticked'), canTick: entry.name !== '' };
   });
   const ticked = rows.filter((row) => row.reason === null);

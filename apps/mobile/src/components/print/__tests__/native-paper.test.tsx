@@ -36,7 +36,11 @@ jest.mock('expo-file-system', () => ({
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-router', () => ({ useLocalSearchParams: () => ({}), useIsFocused: () => true }));
+jest.mock('expo-router', () => ({
+  useLocalSearchParams: () => ({}),
+  useIsFocused: () => true,
+  useFocusEffect: () => {},
+}));
 jest.mock('@/components/ui/toast');
 
 const call = jest.fn();
@@ -52,6 +56,10 @@ beforeEach(async () => {
     return { uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 };
   });
   workspace = await openWorkspace('organizer', call);
+  await workspace.store.updateRecord(() => ({
+    cursor: '1',
+    lastSyncedAt: new Date().toISOString(),
+  }));
   const { actions } = workspace;
   roomId = await actions.createRoom({ name: 'Judo 5/B', description: null });
   const ken = { name: 'Ken Ito', externalId: '41', notes: null };
@@ -117,6 +125,16 @@ test('a large room is printed in batches that hold everyone once', async () => {
   expect(await printedNames('Print 1 card')).toEqual(['Pupil 339']);
 }, 60_000);
 
+test.each([
+  ['Print 1 card', PrintSheet],
+  ['Export PDF', ReportTab],
+])('%s waits until the device holds everything', async (name, Screen) => {
+  show(Screen);
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
+  await act(() => workspace.store.updateRecord(() => ({ partway: true })));
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
 test('closing the print dialog is no failure, but a full disk is', async () => {
   show(PrintSheet);
   jest.mocked(printAsync).mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' });
@@ -128,7 +146,10 @@ test('closing the print dialog is no failure, but a full disk is', async () => {
   jest.mocked(printToFileAsync).mockRejectedValue(new Error('No space left'));
   await press('Print 1 card');
   await waitFor(() =>
-    expect(showToast).toHaveBeenCalledWith('The PDF could not be made', 'red', 'No space left'),
+    expect(showToast).toHaveBeenCalledWith('The PDF could not be made', {
+      tone: 'red',
+      detail: 'No space left',
+    }),
   );
 });
 

@@ -110,7 +110,9 @@ test.each([
 });
 
 test('one person’s rows share an ID, also one without a digit', async () => {
-  const { people, skipped } = await read('SID,Name\nQX7A,Ken Ito\nQXRB,Ute Gil\nQX7A,Ken Ito\nQXRB,Ute Gil');
+  const { people, skipped } = await read(
+    'SID,Name\nQX7A,Ken Ito\nQXRB,Ute Gil\nQX7A,Ken Ito\nQXRB,Ute Gil',
+  );
   expect([people.map(([, id]) => id), skipped]).toEqual([['QX7A', 'QXRB'], 2]);
 });
 
@@ -136,7 +138,9 @@ test('every filled row is in the preview, whatever is guessed', async () => {
     const filled = rows.flatMap((cells, index) => (cells.some(Boolean) ? [index + 1] : []));
     fc.pre(filled.length > 0);
     const [sheet] = await readSheets(Buffer.from(rows.map((cells) => cells.join(';')).join('\n')));
-    const listed = previewOf(entriesOf(sheet, guessMapping(sheet)), []).rows.map(({ row }) => row);
+    const listed = previewOf(entriesOf(sheet, guessMapping(sheet)), []).rows.map(
+      ({ source }) => source,
+    );
     expect(listed.filter(({ cells }) => cells.length > 0).map(({ number }) => number)).toEqual(
       filled,
     );

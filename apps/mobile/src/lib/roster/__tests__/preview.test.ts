@@ -4,7 +4,7 @@ import { previewOf } from '../preview';
 
 const entriesOf = (...rows: [string, string?, boolean?][]) =>
   rows.map(([name, externalId = '', isPerson = true], index) => ({
-    row: { number: index + 1, cells: [name] },
+    source: { number: index + 1, cells: [name] },
     name,
     externalId,
     kind: isPerson ? ('person' as const) : ('label' as const),

@@ -6,6 +6,7 @@ import { NobodyPanel } from '@/components/participants/nobody-panel';
 import { CardRow } from '@/components/print/card-row';
 import { PrintCardsButton } from '@/components/print/print-cards-button';
 import { useRoom } from '@/components/rooms/room-context';
+import { IncompletePanel } from '@/components/sync/incomplete';
 import { Notice } from '@/components/ui/notice';
 import { ListPage } from '@/components/ui/page';
 import { Pills } from '@/components/ui/pills';
@@ -13,6 +14,7 @@ import { SearchBox } from '@/components/ui/search-box';
 import { plural } from '@/lib/plural';
 import { CARDS_PER_PAGE } from '@/lib/print/card-sheet';
 import { useInRoom } from '@/lib/store/hooks';
+import { useSyncStatus } from '@/lib/sync/hooks';
 
 const SCOPES = [
   { value: 'all', label: 'All participants' },
@@ -23,6 +25,7 @@ export default function PrintSheet(): ReactElement {
   const room = useRoom();
   const { participantId } = useLocalSearchParams<{ participantId?: string }>();
   const members = useInRoom(room.id, (contents) => contents.participants());
+  const { complete } = useSyncStatus();
   const [scope, setScope] = useState('all');
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [query, setQuery] = useState('');
@@ -54,12 +57,14 @@ export default function PrintSheet(): ReactElement {
           }
         />
       )}
-      empty={<NobodyPanel roomIsEmpty={members.length === 0} />}
+      columns={['Name', 'External ID', 'Status']}
+      empty={complete ? <NobodyPanel roomIsEmpty={members.length === 0} /> : undefined}
       footer={<PrintCardsButton key={scope} people={people} />}
     >
       {!participantId && (
         <Pills label="Cards to print" options={SCOPES} value={scope} onChange={setScope} />
       )}
+      {!complete && <IncompletePanel />}
       {leftOut > 0 && (
         <Notice
           tone="grey"
