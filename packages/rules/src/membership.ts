@@ -5,8 +5,8 @@ import { earlier, later, stampAfter } from './stamps';
 
 /** Oldest first. A row without the list tells of its last change alone. */
 export function activationsOf(person: Participant): Activation[] {
-  const { activations, active, activeUpdatedAt: at, createdAt, deletedAt } = person;
-  return activations ?? (deletedAt || (active && at === createdAt) ? [] : [{ at, active }]);
+  const { activations, active, activeUpdatedAt: at, deletedAt } = person;
+  return activations ?? (deletedAt ? [] : [{ at, active }]);
 }
 
 export function withActivation(
@@ -21,7 +21,9 @@ export function withActivation(
 }
 
 function wasInactive(person: Participant, date: string, before?: string): boolean {
-  const known = activationsOf(person).filter(
+  const activations = activationsOf(person);
+  if (activations.every(({ active }) => active)) return false;
+  const known = activations.filter(
     ({ at, day }) => (day ?? dayOf(Date.parse(at))) <= date && (!before || at < before),
   );
   return known.at(-1)?.active === false;

@@ -88,7 +88,7 @@ const [stored, sent, sentWithAnyStamp] = [trusted, checked, { ...checked, stamp:
         qrToken: token,
         active: z.boolean(),
         activeUpdatedAt: stamp,
-        /** Deactivations and reactivations, oldest first, each with the organizer's day. */
+        /** Each time that `active` was set, oldest first, with the organizer's day. */
         activations: z.array(activation).max(limits.historyLength).nullish(),
         ...lifetime,
         stamps: z.partialRecord(z.enum(PARTICIPANT_TEXTS), stamp).nullish(),

@@ -1,5 +1,5 @@
 import { signedOut } from '@/lib/accounts/tokens';
-import { database, sqlWithin, type RunSql, type Transaction } from '@/lib/database';
+import { database, sqlStateOf, sqlWithin, type RunSql, type Transaction } from '@/lib/database';
 
 /** A point in an account's history. Revisions compare only within one generation. */
 export type Position = { generation: string; revision: number; seal: string | null };
@@ -14,13 +14,7 @@ export class LedgerMoved extends Error {}
 
 /** Whether another call of this account got in first, or another account took an id or a token. */
 function lostARace(error: unknown): boolean {
-  // The driver's own error, or Prisma's wrapping of it.
-  const { code, meta } = error as {
-    code?: string;
-    meta?: { driverAdapterError?: { cause?: { originalCode?: string } } };
-  };
-  const sqlState = meta?.driverAdapterError?.cause?.originalCode ?? code;
-  return error instanceof LedgerMoved || RACE_CODES.includes(sqlState ?? '');
+  return error instanceof LedgerMoved || RACE_CODES.includes(sqlStateOf(error) ?? '');
 }
 
 /** Where the account stands, which begins at its first call. In a transaction, this locks it. */

@@ -1,8 +1,15 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import {
+  decisionsOf,
+  limits,
+  markOf,
+  mergeIfNew,
   mergeMark,
+  ROOM_TEXTS,
+  takeBack,
+  withEdits,
   mergeParticipant,
   mergeRoom,
   mergeSession,
@@ -21,16 +28,23 @@ const stamp = fc.constantFrom(T1, T2, T3);
 const word = fc.constantFrom('a', 'b');
 const key = { roomId: 'room', date: '2027-01-05' };
 
+const decisions = fc.record({
+  status: fc.constantFrom('present', 'absent'),
+  method: fc.constantFrom('scan', 'manual'),
+  markedAt: stamp,
+  updatedAt: fc.constantFrom(NOBODY_SEEN, T1, T2),
+  takenBack: fc.boolean(),
+});
 const marks: fc.Arbitrary<Mark> = fc
-  .record({
-    status: fc.constantFrom('present', 'absent'),
-    method: fc.constantFrom('scan', 'manual'),
-    markedAt: stamp,
-    updatedAt: stamp,
-  })
-  .map((fields) => ({ ...key, participantId: 'ana', ...fields }));
+  .array(decisions, { minLength: 1, maxLength: 4 })
+  .map((all) => markOf({ ...key, participantId: 'ana' }, all));
 const sessions: fc.Arbitrary<Session> = fc
-  .record({ status: fc.constantFrom('open', 'finished'), createdAt: stamp, updatedAt: stamp })
+  .record({
+    status: fc.constantFrom('open', 'finished'),
+    createdAt: stamp,
+    updatedAt: stamp,
+    deletedAt: fc.option(stamp),
+  })
   .map((fields) => ({ ...key, ...fields }));
 const rooms: fc.Arbitrary<Room> = fc.oneof(
   {
@@ -65,10 +79,14 @@ const participants: fc.Arbitrary<Participant> = fc.oneof(
   { weight: 1, arbitrary: stamp.map((at) => participantTombstone('ana', 'room', at)) },
 );
 
-function ignoresOrderAndRepeats<Row>(rows: fc.Arbitrary<Row>, merge: (a: Row, b: Row) => Row) {
+function ignoresOrderAndRepeats<Row extends object>(
+  rows: fc.Arbitrary<Row>,
+  merge: (a: Row, b: Row) => Row,
+) {
   fc.assert(
     fc.property(rows, rows, rows, (a, b, c) => {
-      expect(merge(a, a)).toEqual(a);
+      expect(mergeIfNew(a, a, merge)).toBeNull();
+      expect(merge(merge(a, b), b)).toEqual(merge(a, b));
       expect(merge(a, b)).toEqual(merge(b, a));
       expect(merge(merge(a, b), c)).toEqual(merge(a, merge(b, c)));
     }),
@@ -78,6 +96,12 @@ function ignoresOrderAndRepeats<Row>(rows: fc.Arbitrary<Row>, merge: (a: Row, b:
 
 describe('merging ignores order and repeats', () => {
   test('for marks', () => ignoresOrderAndRepeats(marks, mergeMark));
+  test('for marks whose history is full', () => {
+    const { historyLength } = limits;
+    Object.assign(limits, { historyLength: 2 });
+    onTestFinished(() => void Object.assign(limits, { historyLength }));
+    ignoresOrderAndRepeats(marks, mergeMark);
+  });
   test('for sessions', () => ignoresOrderAndRepeats(sessions, mergeSession));
   test('for rooms', () => ignoresOrderAndRepeats(rooms, mergeRoom));
   test('for participants', () => ignoresOrderAndRepeats(participants, mergeParticipant));
@@ -101,7 +125,35 @@ test.each<[string, Partial<Mark>, boolean]>([
   ['the same scan made earlier', { markedAt: T1 }, false],
 ])('a scan against %s', (_, fields, scanWins) => {
   const other = { ...scan, ...fields };
-  expect(mergeMark(scan, other)).toBe(scanWins ? scan : other);
+  const [winner, loser] = scanWins ? [scan, other] : [other, scan];
+  expect(decisionsOf(mergeMark(scan, other))).toEqual([winner, loser].flatMap(decisionsOf));
+});
+
+test('no number of stray taps, each taken back, pushes a scan out of a mark', () => {
+  const taps = Array.from({ length: 200 }, (_, index) => {
+    const at = new Date(Date.parse(T3) + index).toISOString();
+    return markOf(scan, [takeBack({ ...scan, method: 'manual', markedAt: at, updatedAt: at })]);
+  });
+  const mark = taps.reduce(mergeMark, scan);
+  expect(mark).toMatchObject({ ...scan, takenBack: undefined });
+  expect(mark.others).toHaveLength(limits.historyLength);
+});
+
+test('edits of different fields all survive, and a save that changes nothing is no edit', () => {
+  const room: Room = { ...roomTombstone('room', T1), name: 'Choir', deletedAt: null };
+  const described = withEdits(ROOM_TEXTS, room, { description: 'Tuesdays' }, Date.parse(T2))!;
+  const renamed = withEdits(ROOM_TEXTS, room, { name: 'Band', description: null }, Date.parse(T3))!;
+  expect(mergeRoom(described, renamed)).toMatchObject({ name: 'Band', description: 'Tuesdays' });
+  expect(withEdits(ROOM_TEXTS, room, { name: 'Choir' }, Date.parse(T3))).toBeNull();
+});
+
+test('a deletion unfinishes a session, unless it was finished afterwards', () => {
+  const finished: Session = { ...key, status: 'finished', createdAt: T1, updatedAt: T1 };
+  const deleted = mergeSession(finished, { ...finished, status: 'open', deletedAt: T2 });
+  expect(deleted.status).toBe('open');
+  const openedLater = mergeSession(finished, { ...finished, status: 'open', updatedAt: T3 });
+  expect(mergeSession(deleted, openedLater).status).toBe('open');
+  expect(mergeSession(deleted, { ...finished, updatedAt: T3 }).status).toBe('finished');
 });
 
 test('finished beats a later open, keeping the earlier creation and the later update', () => {
@@ -110,7 +162,7 @@ test('finished beats a later open, keeping the earlier creation and the later up
       { ...key, status: 'finished', createdAt: T2, updatedAt: T2 },
       { ...key, status: 'open', createdAt: T1, updatedAt: T3 },
     ),
-  ).toEqual({ ...key, status: 'finished', createdAt: T1, updatedAt: T3 });
+  ).toEqual({ ...key, status: 'finished', createdAt: T1, updatedAt: T3, finishedAt: T2 });
 });
 
 test('deletion beats a later edit and erases the text', () => {

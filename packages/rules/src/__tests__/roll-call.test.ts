@@ -1,14 +1,21 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import {
+  carryOut,
   dayOf,
   decideFinish,
-  decideMark,
-  missingAtFinish,
+  expectedOn,
+  intentToMark,
+  listedCorrections,
   NOBODY_SEEN,
   participantTombstone,
+  planFinish,
+  shownMark,
+  withActivation,
+  type Correction,
   type Mark,
   type Participant,
+  type RollCall,
   type Session,
 } from '..';
 
@@ -22,105 +29,146 @@ const open: Session = {
   updatedAt: noon(day.date),
 };
 const finished: Session = { ...open, status: 'finished' };
-const scan = { ...day, participantId: 'ana', status: 'present', method: 'scan' } as const;
 const absence: Mark = {
-  ...scan,
+  ...day,
+  participantId: 'ana',
   status: 'absent',
   method: 'manual',
   markedAt: noon(day.date),
   updatedAt: NOBODY_SEEN,
 };
 
-function person(id: string, createdAt = noon('2027-01-01'), active = true): Participant {
-  return { ...participantTombstone(id, 'room', createdAt), name: id, active, deletedAt: null };
+function person(id: string, createdAt = noon('2027-01-01')): Participant {
+  return {
+    ...participantTombstone(id, 'room', createdAt),
+    name: id,
+    active: true,
+    deletedAt: null,
+  };
 }
 
-function missing(session: Session | undefined, people: Participant[], today = '2027-01-20') {
-  return missingAtFinish({ ...day, session, people, marks: new Map() }, today).map(({ id }) => id);
+function switched(someone: Participant, active: boolean, date: string, time = '08:00') {
+  return withActivation(someone, active, Date.parse(`${date}T${time}`), date);
+}
+
+function rollCall(session?: Session, people: Participant[] = [], mark?: Mark): RollCall {
+  const marks = new Map(mark ? [[mark.participantId, mark]] : []);
+  const byId = new Map(people.map((each) => [each.id, each]));
+  return { ...day, session, people: byId, marks, histories: marks, corrections: new Map() };
 }
 
 afterEach(() => void vi.unstubAllEnvs());
 
-describe('marking', () => {
-  const entities = (session?: Session, mark?: Mark) =>
-    decideMark(scan, { session, mark }, NOW, () => 'id').map(({ entity }) => entity);
+describe('a scan', () => {
+  function scan(session?: Session, mark?: Mark) {
+    const call = rollCall(session, [], mark);
+    const intent = intentToMark(call, 'ana', { status: 'present', method: 'scan' }, NOW);
+    return intent ? carryOut(call, 'ana', intent, NOW, () => 'id').changes : [];
+  }
 
-  test('a first mark creates the session and logs no correction', () => {
-    expect(entities()).toEqual(['session', 'mark']);
+  test('creates the session and logs no correction when it is the first', () => {
+    expect(scan().map(({ entity }) => entity)).toEqual(['session', 'mark']);
   });
 
-  test('a repeat writes nothing', () => {
-    expect(entities(open, { ...absence, status: 'present' })).toEqual([]);
+  test('writes nothing when it repeats', () => {
+    expect(scan(open, { ...absence, status: 'present' })).toEqual([]);
   });
 
-  test('a change logs one correction and leaves a finished session finished', () => {
-    expect(decideMark(scan, { session: finished, mark: absence }, NOW, () => 'id')).toMatchObject([
+  test.each([
+    ['absent', absence],
+    [null, undefined],
+  ])('logs one correction from %s in a finished session, which stays finished', (from, mark) => {
+    expect(scan(finished, mark)).toMatchObject([
       { entity: 'mark', row: { status: 'present' } },
-      { entity: 'correction', row: { from: 'absent', to: 'present' } },
+      { entity: 'correction', row: { from, to: 'present' } },
     ]);
   });
 
-  test('a change is stamped after the row it replaces', () => {
-    const mark = { ...absence, updatedAt: '2030-01-01T00:00:00.000Z' };
-    expect(decideMark(scan, { session: open, mark }, NOW, () => 'id')[0].row).toMatchObject({
-      updatedAt: '2030-01-01T00:00:00.001Z',
+  test('is stamped after the decision that it replaces', () => {
+    const [{ row }] = scan(open, { ...absence, updatedAt: '2030-01-01T00:00:00.000Z' });
+    expect(row).toMatchObject({ updatedAt: '2030-01-01T00:00:00.001Z' });
+  });
+
+  test('takes back a decision whose stamp nothing could beat', () => {
+    const [{ row }] = scan(open, { ...absence, updatedAt: '9999-01-01T00:00:00.000Z' });
+    expect(row).toMatchObject({
+      updatedAt: noon('2027-01-20'),
+      others: [{ status: 'absent', takenBack: true }],
     });
   });
 });
 
-describe('Finish', () => {
-  const newcomer = person('new', noon('2027-01-10'));
+describe('who belongs to a day', () => {
+  const ana = person('ana');
+  const belongs = (someone: Participant, date: string) =>
+    expectedOn([person('first'), someone], date).has(someone.id);
 
-  test('writes absences that lose to any decision, then the finished session', () => {
-    const call = {
-      ...day,
-      session: open,
-      people: [person('ana'), person('ben')],
-      marks: new Map([['ana', absence]]),
-    };
-    expect(decideFinish(call, NOW, day.date)).toMatchObject([
-      {
-        entity: 'mark',
-        row: {
-          participantId: 'ben',
-          status: 'absent',
-          method: 'manual',
-          markedAt: noon('2027-01-20'),
-          updatedAt: NOBODY_SEEN,
-        },
-      },
-      { entity: 'session', row: { status: 'finished', createdAt: open.createdAt } },
+  test('those added by its end, or on the first day if it is before that', () => {
+    const newcomer = person('new', noon('2027-01-10'));
+    expect([belongs(newcomer, '2027-01-09'), belongs(newcomer, '2027-01-10')]).toEqual([
+      false,
+      true,
     ]);
+    expect([...expectedOn([ana, newcomer], '2026-12-20')]).toEqual(['ana']);
   });
 
-  test('leaves out inactive people and those who joined later', () => {
-    expect(missing(open, [person('ana'), person('off', undefined, false), newcomer])).toEqual([
-      'ana',
-    ]);
-  });
-
-  test('counts everyone on a day that is entered afterwards', () => {
-    expect(missing(undefined, [newcomer])).toEqual(['new']);
-    expect(missing({ ...open, createdAt: noon('2027-01-11') }, [newcomer])).toEqual(['new']);
-  });
-
-  test('fills in nobody on a past day that was finished, but does on the same day', () => {
-    expect(missing(finished, [person('ana')])).toEqual([]);
-    expect(missing(finished, [person('ana')], day.date)).toEqual(['ana']);
+  test('not those who were inactive on it, whatever they are now', () => {
+    const back = switched(switched(ana, false, '2027-01-05'), true, '2027-01-08');
+    const dates = ['2027-01-04', '2027-01-05', '2027-01-07', '2027-01-08'];
+    expect(dates.map((date) => belongs(back, date))).toEqual([true, false, false, true]);
   });
 
   test.each([
     ['America/Los_Angeles', '-08:00'],
     ['Pacific/Auckland', '+13:00'],
-  ])('ends the day at midnight in %s', (zone, offset) => {
+  ])('the day ends at midnight in %s', (zone, offset) => {
     vi.stubEnv('TZ', zone);
-    const [late, early] = ['2027-01-05T23:30', '2027-01-06T00:30'].map(
-      (time) => new Date(time + offset),
-    );
-    expect([dayOf(late), dayOf(early)]).toEqual(['2027-01-05', '2027-01-06']);
-    const session = { ...open, createdAt: new Date(`2027-01-05T08:00${offset}`).toISOString() };
-    expect(
-      missing(session, [person('late', late.toISOString()), person('early', early.toISOString())]),
-    ).toEqual(['late']);
+    const moments = ['2027-01-05T23:30', '2027-01-06T00:30'].map((time) => new Date(time + offset));
+    expect(moments.map(dayOf)).toEqual(['2027-01-05', '2027-01-06']);
+    const people = moments.map((moment) => person('ana', moment.toISOString()));
+    expect(people.map((each) => belongs(each, day.date))).toEqual([true, false]);
   });
+});
+
+describe('Finish', () => {
+  const people = [person('ana'), person('ben'), person('new', noon('2027-01-10'))];
+  const plan = (call: RollCall, today: string) =>
+    Object.values(planFinish(call, today)).map((some) => some.map(({ id }) => id));
+
+  test('writes absences that lose to any decision, then the finished session', () => {
+    expect(decideFinish(rollCall(open, people, absence), NOW, day.date)).toMatchObject([
+      { entity: 'mark', row: { ...absence, participantId: 'ben', markedAt: noon('2027-01-20') } },
+      { entity: 'session', row: { status: 'finished', createdAt: open.createdAt } },
+    ]);
+  });
+
+  test('fills in nobody on a past day that was finished, but does on the same day', () => {
+    expect(plan(rollCall(finished, people), '2027-01-20')).toEqual([[], ['ana', 'ben', 'new']]);
+    expect(plan(rollCall(finished, people), day.date)).toEqual([['ana', 'ben'], ['new']]);
+  });
+
+  test('an absence counts unless the person had already left', () => {
+    const ana = person('ana');
+    const gone = switched(ana, false, day.date);
+    const counts = (someone: Participant) => Boolean(shownMark(absence, someone));
+    expect(counts(gone)).toBe(false);
+    expect(counts(switched(gone, true, '2027-01-06'))).toBe(false);
+    expect(counts({ ...ana, deletedAt: noon('2027-01-04') })).toBe(false);
+    expect(counts(switched(ana, false, day.date, '13:00'))).toBe(true);
+    expect(counts({ ...ana, deletedAt: noon('2027-01-06') })).toBe(true);
+    expect(shownMark({ ...absence, updatedAt: absence.markedAt }, gone)).toBeDefined();
+  });
+});
+
+test('a correction is listed once if two devices made it, and twice if one did so twice', () => {
+  const listed = (...steps: (number | undefined)[]) =>
+    listedCorrections(
+      steps.map((step, index): Correction => {
+        const at = noon(`2027-01-0${index + 5}`);
+        return { ...day, id: `${index}`, participantId: 'ana', from: 'absent', to: null, at, step };
+      }),
+    ).length;
+  expect([listed(0, 0), listed(undefined, 0), listed(1, undefined), listed(0, 1)]).toEqual([
+    1, 1, 1, 2,
+  ]);
 });

@@ -39,7 +39,16 @@ describe('a bad op', () => {
       [{ ...roomOp(), entityId: 7 }, 'entityId'],
       [{ ...roomOp(), payload: null }, 'payload'],
       [{ ...roomOp(), entity: 'constructor' }, 'entity'],
-      [deleteOp(markOp(ana)), 'entity'],
+      [{ ...markOp(ana), op: 'erase' }, 'entity'],
+      [
+        markOp(ana, { status: 'absent', updatedAt: '9999-01-01T00:00:00.000Z' }),
+        'payload.updatedAt',
+      ],
+      [
+        participantOp(room, { stamps: { name: '9999-01-01T00:00:00.000Z' } }),
+        'payload.stamps.name',
+      ],
+      [markOp(ana, { others: [{ status: 'late' }] }), 'payload.others.0.status'],
       [{ ...roomOp(), id: undefined }, 'id'],
       [{ ...roomOp(), id: {} }, 'id'],
       [null, 'id'],

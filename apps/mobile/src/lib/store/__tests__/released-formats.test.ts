@@ -2,7 +2,6 @@ import { expect, test } from 'vitest';
 
 import { withStandIn } from '../../sync/__tests__/two-phones';
 import { describeChange, problemOf } from '../../sync/queue-status';
-import { liftRefusals } from '../../sync/refusals';
 import { MemoryDisk } from '../../testing/memory-disk';
 import { TestPhone } from '../../testing/test-phone';
 // What release 0.1.0 left on a device. Never edit it: a new format gets a fixture of its own.
@@ -42,7 +41,7 @@ test('a store and queue of format 1 open whole, and reach a server', async () =>
     'absent',
   ]);
   expect(day.correctionLog()).toHaveLength(2);
-  expect(record.reversals).toMatchObject([{ participantId: people[1].id }]);
+  expect(phone.store.alerts).toMatchObject([{ kind: 'reversed', participantId: people[1].id }]);
   expect(phone.store.record.cursor).not.toBeNull();
   expect(
     queue.ops().map((op) => [describeChange(op.change, view), Boolean(problemOf(op, record))]),
@@ -59,7 +58,6 @@ test('a store and queue of format 1 open whole, and reach a server', async () =>
   await a.actions.deleteRoom(unrelatedRoom);
   await a.client.run();
   await phone.actions.deleteRoom(view.rooms().find(({ name }) => name === 'Band')!.id);
-  await liftRefusals(phone.store);
   await phone.client.run();
   expect(phone.store.queue.size).toBe(0);
   expect((await api.rooms()).map(({ name, marks }) => [name, marks.length])).toEqual([

@@ -98,3 +98,26 @@ test('a new connection cuts a back-off short', async () => {
   await pass(0);
   expect(run).toHaveBeenCalledTimes(1);
 });
+
+test('Retry gives up on a request that hangs, and that is no failed try', async () => {
+  const { phone, run, sync } = await setUp();
+  run.mockImplementationOnce(
+    (signal) => new Promise((_, reject) => signal!.addEventListener('abort', reject)),
+  );
+  void sync.now();
+  await pass(1000);
+  expect(await sync.retry()).toBe(true);
+  expect([run.mock.calls.length, phone.store.record.failedTries]).toEqual([2, 0]);
+});
+
+test('a server that asks for a wait gets it', async () => {
+  const { run, sync } = await setUp();
+  run.mockRejectedValue(
+    new CallError('busy', 'Busy', { status: 429, body: {}, retryAfterSeconds: 40 }),
+  );
+  await sync.now();
+  await pass(39_000);
+  expect(run).toHaveBeenCalledTimes(1);
+  await pass(2000);
+  expect(run).toHaveBeenCalledTimes(2);
+});

@@ -30,7 +30,9 @@ export type People = { switches: Switch[]; removedAt: (person: string) => string
 export function isVoid({ mark, rank, markedAt }: Choice, { switches, removedAt }: People) {
   const [, date, person] = mark.split('/');
   const before = switches.filter(({ at }) => at < markedAt);
-  return rank === '' && ((removedAt(person) ?? '9') < markedAt || wasInactive(before, person, date));
+  return (
+    rank === '' && ((removedAt(person) ?? '9') < markedAt || wasInactive(before, person, date))
+  );
 }
 
 /** Of the choices that stand, the one that shows. */
@@ -43,7 +45,12 @@ export function winner(choices: Choice[], people: People) {
   ];
   return choices
     .filter((choice) => !isVoid(choice, people))
-    .toSorted((a, b) => strength(b).map((n, i) => n - strength(a)[i]).find(Boolean) ?? 0)
+    .toSorted(
+      (a, b) =>
+        strength(b)
+          .map((n, i) => n - strength(a)[i])
+          .find(Boolean) ?? 0,
+    )
     .at(0);
 }
 

@@ -192,7 +192,9 @@ export class Organizer {
 
   private async standingOn(day: SessionKey) {
     const ids = [...(await this.phone.day(day)).histories.keys()];
-    const all = await Promise.all(ids.map((participantId) => this.standing({ ...day, participantId })));
+    const all = await Promise.all(
+      ids.map((participantId) => this.standing({ ...day, participantId })),
+    );
     return all.flat();
   }
 
@@ -205,21 +207,34 @@ export class Organizer {
     const written = changes.flatMap(({ entity, row }) =>
       entity === 'mark' ? decisionsIn(row).flatMap((d) => (d.takenBack ? [] : { row, d })) : [],
     );
-    const describe = (mark: string, { status, method }: Wanted | Decision) => mark + status + method;
-    expect(written.map(({ row, d }) => describe(markKeyOf(row), d)).sort(), 'wrong decisions').toEqual(
-      add.map((wanted) => describe(wanted.mark, wanted)).sort(),
-    );
+    const describe = (mark: string, { status, method }: Wanted | Decision) =>
+      mark + status + method;
+    expect(
+      written.map(({ row, d }) => describe(markKeyOf(row), d)).sort(),
+      'wrong decisions',
+    ).toEqual(add.map((wanted) => describe(wanted.mark, wanted)).sort());
     const wanted = [...add];
     const added = written.map(({ row, d }) => {
-      const alike = wanted.filter((each) => describe(each.mark, each) === describe(markKeyOf(row), d));
-      const match = alike.find(({ rank }) => rank === d.updatedAt) ?? alike.find(({ rank }) => !rank) ?? alike[0];
+      const alike = wanted.filter(
+        (each) => describe(each.mark, each) === describe(markKeyOf(row), d),
+      );
+      const match =
+        alike.find(({ rank }) => rank === d.updatedAt) ??
+        alike.find(({ rank }) => !rank) ??
+        alike[0];
       wanted.splice(wanted.indexOf(match), 1);
-      const choice = { ...match, rank: match.rank ?? d.updatedAt, markedAt: d.markedAt, takenBack: false };
+      const choice = {
+        ...match,
+        rank: match.rank ?? d.updatedAt,
+        markedAt: d.markedAt,
+        takenBack: false,
+      };
       const content = contentOf(row, d);
       return this.model.choices.get(content) ?? (this.model.choices.set(content, choice), choice);
     });
     for (const choice of takeBack) choice.takenBack = true;
-    for (const { mark } of [...takeBack, ...add.filter(({ rank }) => rank !== '')]) this.seen.delete(mark);
+    for (const { mark } of [...takeBack, ...add.filter(({ rank }) => rank !== '')])
+      this.seen.delete(mark);
 
     for (const { entity, row } of changes) {
       if (entity !== 'session') continue;

@@ -46,14 +46,24 @@ function linesOfModel(model: Model, roomId: string, people: string[], dates: str
 async function expectPhoneToShow(phone: TestPhone, rooms: RoomWithContents[], dates: string[]) {
   const { view, queue } = phone.store;
   expect(queue.ops(), 'ops are left').toEqual([]);
-  expect(view.rooms().map(({ id }) => id).sort()).toEqual(rooms.map(({ id }) => id).sort());
+  expect(
+    view
+      .rooms()
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(rooms.map(({ id }) => id).sort());
   for (const room of rooms) {
     const contents = view.in(room.id);
     // Before any day is asked for, as the list of sessions is.
     const sessions = contents.sessionList();
     const days = await Promise.all(dates.map((date) => phone.day({ roomId: room.id, date })));
     const marks = days.flatMap((day) => [...day.marks.values()]);
-    const shown = { ...contents.room!, participants: contents.peopleWithRemoved(), sessions, marks };
+    const shown = {
+      ...contents.room!,
+      participants: contents.peopleWithRemoved(),
+      sessions,
+      marks,
+    };
     expect(linesOf(shown), 'a phone differs from the server').toEqual(linesOf(room));
     const logs = sessions.flatMap(({ date }) => days[dates.indexOf(date)].correctionLog());
     expect(logs.map(({ id }) => id).sort()).toEqual(room.corrections.map(({ id }) => id).sort());
@@ -71,7 +81,9 @@ export async function expectOutcome(
   for (const room of rooms) {
     const expected = linesOfModel(model, room.id, peopleByRoom.get(room.id)!, dates);
     const isScan = (line: string) => line.includes(': present,scan');
-    expect(linesOf(room), 'a scan was lost').toEqual(expect.arrayContaining(expected.filter(isScan)));
+    expect(linesOf(room), 'a scan was lost').toEqual(
+      expect.arrayContaining(expected.filter(isScan)),
+    );
     expect(linesOf(room), 'the server differs from the model').toEqual(expected);
   }
   for (const { phone, seen } of organizers) {
@@ -80,7 +92,8 @@ export async function expectOutcome(
     await expectPhoneToShow(phone, rooms, dates);
     const told = phone.store.alerts.flatMap((a) => (a.kind === 'reversed' ? markKeyOf(a) : []));
     for (const [mark, { participantId }] of seen) {
-      if (model.shown(mark)?.status === 'present' || model.people.removedAt(participantId)) continue;
+      if (model.shown(mark)?.status === 'present' || model.people.removedAt(participantId))
+        continue;
       expect(told, 'a reversal went untold').toContain(mark);
     }
   }

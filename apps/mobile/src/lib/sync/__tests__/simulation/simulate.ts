@@ -93,7 +93,8 @@ export async function simulate(server: StandIn, steps: Step[], sabotage: Sabotag
 
     const plays: Partial<Record<StepKind, () => Promise<unknown>>> = {
       undo: () => organizer.undo(pick),
-      finish: () => organizer.finish(day, () => sabotage.finish?.(phone, day) ?? actions.finish(day)),
+      finish: () =>
+        organizer.finish(day, () => sabotage.finish?.(phone, day) ?? actions.finish(day)),
       deleteSession: () => organizer.deleteSession(day),
       changeDate: () => organizer.changeDate(day, DATES[pick % DATES.length]),
       add: () => add(organizer, roomId, `New ${n}`),
@@ -139,6 +140,8 @@ export async function simulate(server: StandIn, steps: Step[], sabotage: Sabotag
 
   const rooms = await new ApiCaller(server.handle, token).rooms();
   const deletes = steps.some(({ kind }) => kind === 'deleteRoom');
-  expect(rooms.map(({ id }) => id)).toEqual(expect.arrayContaining(roomIds.slice(0, deletes ? 1 : 2)));
+  expect(rooms.map(({ id }) => id)).toEqual(
+    expect.arrayContaining(roomIds.slice(0, deletes ? 1 : 2)),
+  );
   await expectOutcome(model, organizers, rooms, peopleByRoom, DATES);
 }
