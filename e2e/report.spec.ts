@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { deleteOp, nthDay } from '../src/lib/testing/sample-ops';
 import { expectAccessible } from './support/accessibility';
-import { expect, openRoom, test } from './support/app';
+import { button, expect, openRoom, shown, test } from './support/app';
 import { addHistory } from './support/history';
 import { printedPdf, readPdf } from './support/pdf';
 
@@ -99,4 +99,85 @@ test('a long report breaks across A4 pages with nothing lost or clipped', async 
   expect(printed).toEqual(grid);
   const text = pages.flatMap(({ lines }) => lines).join(' ');
   expect(text.match(/\bend\b/g)).toHaveLength(marks.length);
+});
+
+test('a small phone shows three rows of Report and Sessions, and large text keeps the headings apart', async ({
+  page,
+  organizer,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const people = ['Ana Lima', 'Ben Okoro', 'Chloé Dubois'].map((name, n) => ({
+    name,
+    externalId: `M-${n}`,
+  }));
+  const room = await organizer.addRoom('Tuesday evening choir, beginners and guests', people);
+  await addHistory(
+    organizer,
+    room,
+    ['2026-03-03', '2026-03-10', '2026-03-17'],
+    ['PPP', 'PAP', 'APP'],
+  );
+  await addHistory(organizer, room, ['2026-03-24'], ['P'], 'open');
+  await page.clock.setSystemTime(new Date(2026, 2, 31, 12));
+  await organizer.signIn(page);
+  await openRoom(page, 'Tuesday');
+  await page.getByRole('tab', { name: 'Sessions' }).click();
+  await expect(page.getByRole('button', { name: '10 Mar 2026' })).toBeInViewport({ ratio: 1 });
+  await page.getByRole('tab', { name: 'Report' }).click();
+  await expect(page.getByRole('group', { name: 'Chloé Dubois' })).toBeInViewport({ ratio: 1 });
+
+  await page.evaluate(`for (const text of document.querySelectorAll('[dir=auto]')) {
+    text.style.fontSize = parseFloat(getComputedStyle(text).fontSize) * 1.5 + 'px';
+    text.style.lineHeight = 'normal';
+  }`);
+  const headings = page
+    .locator('[aria-hidden=true] [dir=auto]')
+    .getByText(/^(Name|Sessions|Present|Absent|%)$/)
+    .filter({ visible: true });
+  await expect(headings).toHaveCount(5);
+  const faults = () =>
+    headings.evaluateAll((all) =>
+      all
+        .filter((heading, place) => {
+          const box = heading.getBoundingClientRect();
+          const before = all[place - 1]?.getBoundingClientRect();
+          const touches = before && before.bottom > box.top && box.left - before.right < 3;
+          return touches || box.right > 360 || heading.scrollWidth > heading.clientWidth;
+        })
+        .map((heading) => heading.textContent),
+    );
+  await expect.poll(faults).toEqual([]);
+
+  await page.getByRole('button', { name: 'Open session left out' }).click();
+  await expect(page).toHaveURL(/session\/2026-03-24/);
+});
+
+test('a device that could not load says so, and neither shows an empty account nor makes a PDF', async ({
+  page,
+  organizer,
+}) => {
+  const room = await organizer.addRoom('Judo', ['Mara Voigt']);
+  await addHistory(organizer, room, ['2026-03-03'], ['P']);
+  await page.route('**/sync', (route) => route.fulfill({ status: 500 }));
+  await page.goto('/sign-in');
+  await organizer.enterPassword(page);
+  await expect(shown(page, 'Could not load')).toBeVisible();
+  await expect(shown(page, 'Create your first room')).toBeHidden();
+  await page.goto(`/room/${room.id}/report`);
+  await expect(shown(page, 'Could not load')).toBeVisible();
+
+  // The first page arrives and says that there is more, which never comes.
+  let pages = 0;
+  await page.route('**/sync', async (route) => {
+    if (pages++ > 0) return route.fallback();
+    await route.fulfill({ json: { ...(await (await route.fetch()).json()), more: true } });
+  });
+  await button(page, 'Retry').click();
+  await page.getByLabel('From', { exact: true }).fill('2026-03-04');
+  await expect(shown(page, 'incomplete')).toBeVisible();
+  await expect(shown(page, 'No sessions in this period')).toBeHidden();
+  await page.getByLabel('From', { exact: true }).fill('2026-03-01');
+  await expect(page.getByRole('group', { name: 'Mara Voigt' })).toBeVisible();
+  await expect(shown(page, 'What you see is incomplete')).toBeVisible();
+  await expect(button(page, 'Export PDF')).toBeDisabled();
 });

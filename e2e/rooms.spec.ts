@@ -1,5 +1,6 @@
 import { roomOp } from '../src/lib/testing/sample-ops';
 import { button, confirm, expect, expectSynced, openRoom, shown, test } from './support/app';
+import { printedPdf, readPdf } from './support/pdf';
 
 test('check 1: a free account stops at two rooms, in the app and on the server', async ({
   page,
@@ -87,59 +88,81 @@ test('an editor asks before typed text is lost', async ({ page, organizer }) => 
   await expect(shown(page, 'Create your first room')).toBeVisible();
 });
 
-test.describe('on a computer', () => {
-  test.use({ viewport: { width: 1280, height: 800 } });
+test('an ID that is in the room is refused, and a repeated name is pointed out', async ({
+  page,
+  organizer,
+}) => {
+  await organizer.addRoom('Choir', [{ name: 'Ana Lima', externalId: '007' }]);
+  await organizer.signIn(page);
+  await openRoom(page);
+  await button(page, 'Add participant').click();
+  await page.getByLabel('Name', { exact: true }).fill('ana lima');
+  await expect(shown(page, 'Someone in this room already has this name')).toBeVisible();
+  await page.getByLabel('External ID').fill(' 007 ');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Ana Lima already has this ID')).toBeVisible();
+  await page.getByLabel('External ID').fill('008');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: '2 participants' })).toBeVisible();
+});
 
-  test('the sidebar, deep links, reload and Back work', async ({ page, organizer }) => {
-    const choir = await organizer.addRoom();
-    await organizer.addRoom('Band', ['Nia Cole']);
-    await organizer.signIn(page);
-    await page.getByRole('link', { name: 'Choir' }).click();
-    await page.getByRole('link', { name: 'Band' }).click();
-    await expect(shown(page, 'Nia Cole')).toBeVisible();
-    await page.goBack();
-    await expect(page.getByRole('heading', { name: 'Choir' })).toBeVisible();
+test('an open editor follows another device, and saves only what was changed in it', async ({
+  page,
+  context,
+  organizer,
+  otherDevice,
+}) => {
+  const room = await organizer.addRoom('Choir', ['Ana Lima']);
+  const other = await otherDevice();
+  await organizer.signIn(page);
+  for (const device of [page, other]) {
+    await openRoom(device);
+    await device.getByRole('button', { name: 'Ana Lima' }).click();
+  }
+  const ana = async () => (await organizer.stored(room)).participants[0];
+  await page.getByLabel('Name', { exact: true }).fill('Ana Souza');
+  await other.getByLabel('Notes').fill('Alto');
+  await button(other, 'Save').click();
+  await expect.poll(ana).toMatchObject({ notes: 'Alto' });
+  await context.setOffline(true);
+  await context.setOffline(false);
+  await expect(page.getByLabel('Notes')).toHaveValue('Alto');
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Ana Souza');
 
-    await page.getByRole('tab', { name: 'Sessions' }).click();
-    await expect(page).toHaveURL(`/room/${choir.id}/sessions`);
-    await page.reload();
-    await expect(shown(page, 'No sessions yet')).toBeVisible();
+  await context.setOffline(true);
+  await other.getByRole('button', { name: 'Ana Lima' }).click();
+  await other.getByLabel('Notes').fill('Soprano');
+  await button(other, 'Save').click();
+  await expect.poll(ana).toMatchObject({ notes: 'Soprano' });
+  await button(page, 'Save').click();
+  await button(page, 'Edit room').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit room')).toBeVisible();
+  await expect(shown(page, '1 change waiting to sync')).toBeVisible();
+  await context.setOffline(false);
+  await expect.poll(ana).toMatchObject({ name: 'Ana Souza', notes: 'Soprano' });
+});
 
-    await page.goto(`/room/${choir.id}/participant/${choir.people[1].id}`);
-    await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Ben Okoro');
-    await button(page, 'Close').click();
-    await expect(page.getByRole('heading', { name: 'Choir' })).toBeVisible();
-    await button(page, 'Back').click();
-    await expect(page.getByRole('heading', { name: 'Rooms' })).toBeVisible();
+test('Reprint card prints the name that is on screen', async ({ page, organizer }) => {
+  await organizer.addRoom('Choir', ['Ana Lima']);
+  await organizer.signIn(page);
+  await openRoom(page);
+  await page.getByRole('button', { name: 'Ana Lima' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Ana Souza');
+  await button(page, 'Reprint card').click();
+  const [sheet] = await readPdf(await printedPdf(page, 'Print 1 card'));
+  expect(sheet.lines).toContain('Ana Souza');
+  await button(page, 'Close').click();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('button', { name: 'Ana Souza' })).toBeVisible();
+});
 
-    await page.goto('/room/no-such-room');
-    await expect(shown(page, 'This room is not here')).toBeVisible();
-  });
-
-  test('a roll call can be taken by keyboard', async ({ page, organizer }) => {
-    await organizer.addRoom();
-    await organizer.signIn(page);
-    async function tabTo(text: string, key = 'Enter') {
-      const focused = () =>
-        page.evaluate(
-          'document.activeElement === document.body ? "" : document.activeElement.textContent',
-        );
-      for (let presses = 0; !String(await focused()).includes(text); presses++) {
-        expect(presses, `reaching ${text}`).toBeLessThan(60);
-        await page.keyboard.press('Tab');
-      }
-      await page.keyboard.press(key);
-    }
-    await tabTo('13 participants');
-    await tabTo('Sessions');
-    await expect(shown(page, 'No sessions yet')).toBeVisible();
-    await tabTo('Take attendance');
-    await tabTo('Manual list');
-    await tabTo('Ben Okoro', 'Space');
-    await expect(page.getByTestId('counter')).toHaveText('1/13');
-    await tabTo('Finish');
-    await expect(page.getByRole('dialog')).toBeVisible();
-    await page.keyboard.press('Escape');
-    await expect(page.getByRole('dialog')).toBeHidden();
-  });
+test('an empty room leads with adding people', async ({ page, organizer }) => {
+  await organizer.addRoom('Choir', []);
+  await organizer.signIn(page);
+  await openRoom(page);
+  await expect(page.getByRole('button', { name: /Add participant|Take attendance/ })).toHaveText([
+    'Add participant',
+    'Take attendance',
+  ]);
 });

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { OpeningPage } from '@/components/launch/opening-page';
+import { useAwaitedLink } from '@/components/shell/awaited-link';
 import { screenOptions } from '@/components/shell/screen-options';
 import { Button } from '@/components/ui/button';
 import { ConfirmHost } from '@/components/ui/confirm';
@@ -17,6 +18,7 @@ import { accountState, restoreAccount } from '@/lib/account/account-state';
 
 function Screens(): ReactElement {
   const { restored, credentials, failure } = useStore(accountState);
+  useAwaitedLink(restored, credentials !== null);
   if (!restored) return <OpeningPage />;
   if (failure && !credentials) {
     return (

@@ -31,6 +31,7 @@ export default function SignedInLayout(): ReactElement | null {
             <Stack.Screen name="index" />
             <Stack.Screen name="new-room" options={sheetOptions} />
             <Stack.Screen name="sync-status" options={sheetOptions} />
+            <Stack.Screen name="account-email" options={sheetOptions} />
             <Stack.Screen name="account-password" options={sheetOptions} />
             <Stack.Screen name="account-deletion" options={sheetOptions} />
           </Stack>

@@ -6,9 +6,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ConfirmReminder } from '@/components/account/confirm-reminder';
+import { LastCopyNotice } from '@/components/account/last-copy-notice';
 import { OfflineReadyNotice } from '@/components/launch/offline-ready-notice';
 import { RoomRow } from '@/components/rooms/room-row';
 import { useCanAddRoom } from '@/components/rooms/use-can-add-room';
+import { WhenComplete } from '@/components/shell/when-complete';
 import { SyncBanners } from '@/components/sync/sync-banners';
 import { AppText } from '@/components/ui/app-text';
 import { Button, IconButton } from '@/components/ui/button';
@@ -18,16 +21,12 @@ import { useWide } from '@/components/ui/use-wide';
 import { space } from '@/constants/theme';
 import { useSignedIn } from '@/lib/workspace/hooks';
 import { useLocal } from '@/lib/store/hooks';
-import { useSyncActivity } from '@/lib/sync/hooks';
 
 export default function RoomsScreen(): ReactElement {
   const { user, workspace } = useSignedIn();
   const wide = useWide();
   const rooms = useLocal(({ view }) => view.rooms());
   const canAdd = useCanAddRoom();
-  const neverSynced = useLocal(({ record }) => !record.lastSyncedAt && !record.lastError);
-  const pulling =
-    useSyncActivity(({ connected, signedIn }) => connected && signedIn) && neverSynced;
   return (
     <ListPage
       overline="QR Attendance"
@@ -43,19 +42,18 @@ export default function RoomsScreen(): ReactElement {
         )
       }
       onRefresh={() => workspace.sync.now()}
+      columns={['Room', 'Participants and sessions']}
       items={rooms}
       keyOf={(room) => room.id}
       renderRow={(room) => <RoomRow room={room} />}
       empty={
-        pulling ? (
-          <MessagePanel title="Looking for your rooms" />
-        ) : (
+        <WhenComplete>
           <MessagePanel
             icon={Users}
             title="Create your first room"
             hint="A room is a class, a team or any group that you check in."
           />
-        )
+        </WhenComplete>
       }
       after={
         <>
@@ -72,11 +70,13 @@ export default function RoomsScreen(): ReactElement {
               </AppText>
             )}
           </View>
+          <ConfirmReminder />
           <OfflineReadyNotice />
         </>
       }
     >
       <SyncBanners />
+      <LastCopyNotice />
     </ListPage>
   );
 }

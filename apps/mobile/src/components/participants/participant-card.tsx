@@ -1,5 +1,4 @@
 import { cardText, type Participant } from '@qr-attendance/rules';
-import { router } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +9,9 @@ import { Button } from '@/components/ui/button';
 import { Panel } from '@/components/ui/panel';
 import { space } from '@/constants/theme';
 
-export function ParticipantCard({ person }: { person: Participant }): ReactElement {
+type Props = { person: Participant; unsaved: boolean; onReprint: () => void };
+
+export function ParticipantCard({ person, unsaved, onReprint }: Props): ReactElement {
   return (
     <Panel style={styles.card}>
       <View accessible role="img" aria-label={`QR code of ${person.name}`}>
@@ -18,15 +19,9 @@ export function ParticipantCard({ person }: { person: Participant }): ReactEleme
       </View>
       <View style={styles.side}>
         <AppText kind="caption" ink="grey">
-          A reprint keeps the same code.
+          {`A reprint keeps the same code${unsaved ? ', and saves your changes first' : ''}.`}
         </AppText>
-        <Button
-          small
-          look="soft"
-          icon={Printer}
-          label="Reprint card"
-          onPress={() => router.push(`/room/${person.roomId}/print?participantId=${person.id}`)}
-        />
+        <Button small look="soft" icon={Printer} label="Reprint card" onPress={onReprint} />
       </View>
     </Panel>
   );

@@ -8,10 +8,11 @@ export async function confirmRoomDeletion(
   { store, actions }: Workspace,
   roomId: string,
 ): Promise<boolean> {
-  const { room, participantCount, sessions } = store.view.in(roomId);
+  const contents = store.view.in(roomId);
+  const { room, participantCount } = contents;
   const agreed = await askToConfirm({
     title: `Delete ${room?.name}?`,
-    message: `Its ${plural(participantCount, 'participant')} and the attendance of ${plural(sessions.size, 'session')} will be lost on all your devices. This cannot be undone.`,
+    message: `Its ${plural(participantCount, 'participant')} and the attendance of ${plural(contents.sessionList().length, 'session')} will be lost on all your devices. This cannot be undone.`,
     yes: 'Delete',
     destructive: true,
   });

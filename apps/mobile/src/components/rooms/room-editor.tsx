@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { ROOM_LIMIT_MESSAGE, roomForm, type Room } from '@qr-attendance/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
 import { InputField } from '@/components/ui/input-field';
@@ -11,7 +9,7 @@ import { Page } from '@/components/ui/page';
 import { leaveTo } from '@/components/ui/page-heading';
 import { Panel } from '@/components/ui/panel';
 import { toastOnSave } from '@/components/ui/toast';
-import { useEditorExit } from '@/components/ui/use-editor-exit';
+import { useEditor } from '@/components/ui/use-editor';
 import { useWorkspace } from '@/lib/workspace/hooks';
 
 import { confirmRoomDeletion } from './confirm-room-deletion';
@@ -20,22 +18,21 @@ import { useCanAddRoom } from './use-can-add-room';
 /** Without `room`, it makes a new one. */
 export function RoomEditor({ room }: { room?: Room }): ReactElement {
   const workspace = useWorkspace();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(roomForm),
-    defaultValues: { name: room?.name ?? '', description: room?.description ?? '' },
-  });
-  const exit = useEditorExit(formState.isDirty);
   const atLimit = !useCanAddRoom() && !room;
   const parent = room ? (`/room/${room.id}` as const) : '/';
-
-  const save = handleSubmit(async (form) => {
-    if (atLimit) return;
-    const { actions } = workspace;
-    const saving: Promise<unknown> = room
-      ? actions.editRoom(room.id, form)
-      : actions.createRoom(form);
-    if (await toastOnSave(saving, 'Room saved')) exit(() => leaveTo(parent));
+  const { control, saving, saveAndLeave } = useEditor({
+    schema: roomForm,
+    stored: { name: room?.name ?? '', description: room?.description ?? '' },
+    async write(form, changed) {
+      const { actions } = workspace;
+      if (!room) return toastOnSave(actions.createRoom(form), 'Room saved');
+      return !changed || toastOnSave(actions.editRoom(room.id, changed), 'Room saved');
+    },
   });
+
+  function save(): void {
+    if (!atLimit) saveAndLeave(() => leaveTo(parent));
+  }
 
   async function remove(roomId: string): Promise<void> {
     if (await confirmRoomDeletion(workspace, roomId)) router.dismissTo('/');
@@ -50,7 +47,7 @@ export function RoomEditor({ room }: { room?: Room }): ReactElement {
           name="name"
           label="Name"
           autoFocus={!room}
-          onSubmitEditing={() => save()}
+          onSubmitEditing={save}
         />
         <InputField
           control={control}
@@ -60,7 +57,7 @@ export function RoomEditor({ room }: { room?: Room }): ReactElement {
           multiline
         />
       </Panel>
-      <Button label="Save" disabled={atLimit} busy={formState.isSubmitting} onPress={save} />
+      <Button label="Save" disabled={atLimit} busy={saving} onPress={save} />
       {room && <Button look="danger" label="Delete" onPress={() => remove(room.id)} />}
     </Page>
   );

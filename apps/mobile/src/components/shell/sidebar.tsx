@@ -9,19 +9,30 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Tap } from '@/components/ui/tap';
+import { leaveScreen } from '@/components/ui/use-editor-exit';
 import { color, corner, size, space, tint } from '@/constants/theme';
 import { useLocal } from '@/lib/store/hooks';
 
-type EntryProps = { label: string; icon: LucideIcon; href: Href; current: boolean };
+type EntryProps = {
+  label: string;
+  icon: LucideIcon;
+  href: Extract<Href, string>;
+  current: boolean;
+};
 
 function Entry({ label, icon: Icon, href, current }: EntryProps): ReactElement {
   const here = usePathname() === href;
+  function open(discarding: boolean): void {
+    if (href === '/' || current) router.dismissTo(href);
+    else if (discarding) router.replace(href);
+    else router.push(href);
+  }
   const ink = current ? 'blue' : 'grey';
   return (
     <Tap
-      role="link"
+      href={href}
       aria-current={current ? 'page' : undefined}
-      onPress={() => (href === '/' ? router.dismissTo(href) : here || router.push(href))}
+      onPress={() => here || leaveScreen(open)}
       style={[styles.entry, current && styles.current]}
     >
       <Icon aria-hidden color={tint[ink].ink} size={18} />

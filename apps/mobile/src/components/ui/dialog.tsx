@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space } from '@/constants/theme';
 
 import { AppText, Heading } from './app-text';
+import { useBackGuard } from './browser-guards';
 import { Button, type ButtonProps } from './button';
 import { Panel } from './panel';
 
@@ -24,6 +25,7 @@ type Props = {
 /** Open while it is mounted. Our own, since `Alert.alert` does nothing in a browser. */
 export function Dialog({ title, message, buttons, onDismiss, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  useBackGuard(true, onDismiss);
   const sideBySide = buttons.length < 3;
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>

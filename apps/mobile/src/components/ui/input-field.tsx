@@ -14,6 +14,7 @@ type Props<Input extends FieldValues, Output> = TextInputProps & {
   name: FieldPath<Input>;
   label: string;
   hint?: string;
+  caution?: string;
 };
 
 /** With `secureTextEntry` it has a button that reveals the password. */
@@ -22,6 +23,7 @@ export function InputField<Input extends FieldValues, Output>({
   name,
   label,
   hint,
+  caution,
   style,
   secureTextEntry,
   ...props
@@ -32,7 +34,7 @@ export function InputField<Input extends FieldValues, Output>({
       control={control}
       name={name}
       render={({ field, fieldState: { error } }) => (
-        <Labelled label={label} hint={hint} error={error?.message}>
+        <Labelled label={label} hint={hint} caution={caution} error={error?.message}>
           <View style={styles.box}>
             <TextInput
               secureTextEntry={secureTextEntry && !revealed}

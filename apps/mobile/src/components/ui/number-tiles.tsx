@@ -7,21 +7,27 @@ import { AppText } from './app-text';
 
 export type NumberTile = { label: string; value: number | string; tone: Tint };
 
-export function NumberTiles({ tiles }: { tiles: NumberTile[] }): ReactElement {
+type Props = {
+  tiles: NumberTile[];
+  /** One line of text, where rows need the room. */
+  slim?: boolean;
+};
+
+export function NumberTiles({ tiles, slim }: Props): ReactElement {
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, slim && styles.wrapping]}>
       {tiles.map(({ label, value, tone }) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.tile, { backgroundColor: tint[tone].wash }]}
+          style={[slim ? styles.slim : styles.tile, { backgroundColor: tint[tone].wash }]}
         >
           <AppText kind="caption" ink={tone}>
             {label}
           </AppText>
-          <AppText kind="title" ink={tone}>
+          <AppText kind={slim ? 'label' : 'title'} ink={tone}>
             {value}
           </AppText>
         </View>
@@ -32,6 +38,15 @@ export function NumberTiles({ tiles }: { tiles: NumberTile[] }): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: space.sm },
+  wrapping: { flexWrap: 'wrap', gap: space.xs },
+  slim: {
+    borderRadius: corner.label,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: space.xs,
+    justifyContent: 'center',
+    padding: space.xs,
+  },
   tile: {
     borderRadius: corner.control,
     flex: 1,

@@ -18,6 +18,8 @@ export function leaveTo(parent: Href): void {
 export type HeadingProps = {
   overline?: string;
   title: string;
+  /** Cuts a long title short, where the rows need the room. */
+  oneLine?: boolean;
   subtitle?: string | null;
   /** Shows a back arrow, which goes to this screen's parent. */
   backTo?: Href;
@@ -35,7 +37,7 @@ export function PageHeading({
   closeTo,
   aside,
   oneLine,
-}: HeadingProps & { oneLine?: boolean }): ReactElement {
+}: HeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       {backTo && (
@@ -47,7 +49,13 @@ export function PageHeading({
             {overline}
           </AppText>
         ) : null}
-        <AppText kind="title" role="heading" aria-level={1} numberOfLines={oneLine ? 1 : undefined}>
+        <AppText
+          kind="title"
+          style={styles.title}
+          role="heading"
+          aria-level={1}
+          numberOfLines={oneLine ? 1 : undefined}
+        >
           {title}
         </AppText>
         {subtitle ? <AppText ink="grey">{subtitle}</AppText> : null}
@@ -61,4 +69,6 @@ export function PageHeading({
 const styles = StyleSheet.create({
   heading: { alignItems: 'flex-start', flexDirection: 'row', gap: space.md },
   words: { flex: 1 },
+  // It takes the focus for a screen reader's sake, and is no control.
+  title: { outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -1,84 +1,29 @@
 import { Children, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  FlatList,
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-  type RefreshControlProps,
-  type ScrollViewProps,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
-import { color, corner, size, space } from '@/constants/theme';
+import { color, corner, space } from '@/constants/theme';
 
 import { useMomentAgo } from './moment';
-import { PageHeading, type HeadingProps } from './page-heading';
+import { PageFrame, useScrolling, type PageProps } from './page-frame';
+import { PageHeading } from './page-heading';
 import { ColumnHeadings, type Columns } from './row';
-import { ToastDock } from './toast';
+import { ToastSlack } from './toast';
 import { useWide } from './use-wide';
 
-export type PageProps = HeadingProps & {
-  /** Keeps a form readable on a wide screen. */
-  narrow?: boolean;
-  /** Buttons that stay at the foot of the screen, side by side. */
-  footer?: ReactNode;
-  onRefresh?: () => Promise<unknown>;
-  children?: ReactNode;
-};
-
-function useScrolling({ narrow, onRefresh }: PageProps): ScrollViewProps {
-  const wide = useWide();
-  const [refreshing, setRefreshing] = useState(false);
-  const refresh: RefreshControlProps['onRefresh'] = () => {
-    setRefreshing(true);
-    void onRefresh?.().finally(() => setRefreshing(false));
-  };
-  return {
-    contentContainerStyle: [styles.content, wide && styles.roomy, narrow && styles.narrow],
-    keyboardShouldPersistTaps: 'handled',
-    refreshControl: onRefresh && (
-      <RefreshControl refreshing={refreshing} onRefresh={refresh} colors={[color.brand]} />
-    ),
-  };
-}
-
-function Frame({
-  narrow,
-  footer,
-  children,
-}: Pick<PageProps, 'narrow' | 'footer' | 'children'>): ReactElement {
-  const wide = useWide();
-  const { top } = useSafeAreaInsets();
-  const column = [styles.content, wide && styles.roomy, narrow && styles.narrow];
-  return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.frame}>
-      {children}
-      <ToastDock style={column} />
-      {footer ? (
-        <View style={styles.foot}>
-          <View style={[column, styles.footInset]}>
-            <View style={[styles.buttons, wide && !narrow && styles.atRight]}>{footer}</View>
-          </View>
-        </View>
-      ) : null}
-    </KeyboardAvoidingView>
-  );
-}
+export type { PageProps };
 
 /** A screen whose content scrolls under its heading. */
 export function Page(props: PageProps): ReactElement {
   const scrolling = useScrolling(props);
   return (
-    <Frame narrow={props.narrow} footer={props.footer}>
+    <PageFrame {...props}>
       <ScrollView {...scrolling}>
         <View style={styles.stack}>
           <PageHeading {...props} />
           {props.children}
         </View>
       </ScrollView>
-    </Frame>
+    </PageFrame>
   );
 }
 
@@ -119,7 +64,7 @@ export function ListPage<Item>({
     return index < earlierItems.length && keyOf(earlierItems[index], index) !== keyOf(item, index);
   }
   return (
-    <Frame narrow={page.narrow} footer={page.footer}>
+    <PageFrame {...page}>
       {pinned ? (
         <View style={[scrolling.contentContainerStyle, styles.pinned]}>
           <PageHeading {...page} oneLine />
@@ -163,7 +108,10 @@ export function ListPage<Item>({
         }
         ListEmptyComponent={empty}
         ListFooterComponent={
-          after ? <View style={[styles.stack, styles.belowRows]}>{after}</View> : null
+          <>
+            {after ? <View style={[styles.stack, styles.belowRows]}>{after}</View> : null}
+            <ToastSlack />
+          </>
         }
         renderItem={({ item, index }) => (
           <View
@@ -179,15 +127,11 @@ export function ListPage<Item>({
           </View>
         )}
       />
-    </Frame>
+    </PageFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { backgroundColor: color.screen, flex: 1 },
-  content: { alignSelf: 'center', maxWidth: size.contentWidth, padding: space.lg, width: '100%' },
-  roomy: { padding: space.xl },
-  narrow: { maxWidth: size.formWidth },
   stack: { gap: space.lg },
   aboveRows: { marginBottom: space.lg },
   pinned: { gap: space.sm, paddingVertical: space.sm },
@@ -195,10 +139,6 @@ const styles = StyleSheet.create({
   tight: { gap: space.sm },
   justAboveRows: { marginBottom: space.sm },
   belowRows: { marginTop: space.lg },
-  foot: { backgroundColor: color.card, borderColor: color.hairline, borderTopWidth: 1 },
-  footInset: { paddingVertical: space.md },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  atRight: { alignSelf: 'flex-end', width: 420 },
   cell: {
     backgroundColor: color.card,
     borderColor: color.hairline,

@@ -8,5 +8,9 @@ export function SlideIn({ distance, duration, children }: SlideInProps): ReactEl
   useLayoutEffect(() => {
     box.current?.animate({ transform: [`translateY(${-distance}px)`, 'none'] }, duration);
   }, [distance, duration]);
-  return <div ref={box}>{children}</div>;
+  return (
+    <div ref={box} style={{ display: 'flex', flexDirection: 'column' }}>
+      {children}
+    </div>
+  );
 }

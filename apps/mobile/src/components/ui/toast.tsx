@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
 
-import { size, space, tint, type Tint } from '@/constants/theme';
+import { cardSurface, size, space, tint, type Tint } from '@/constants/theme';
 import { describeStorageError } from '@/lib/store/storage-error';
 
 import { Button } from './button';
-import { useMomentAgo } from './moment';
+import { MOMENT_MS, useMomentAgo } from './moment';
 import { Notice } from './notice';
 import { SlideIn } from './slide-in';
+import { liftOverTickedRow, noteStrip, STRIP_HEIGHT } from './toast-place';
 
 export type ToastOptions = {
   tone?: Tint;
@@ -19,12 +20,18 @@ export type ToastOptions = {
 };
 type Toast = ToastOptions & { title: string; tone: Tint };
 
-const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+/** `lift` is the strip's distance from the foot of the page, and null while it is closed. */
+const useToast = create<{ toast: Toast | null; lift: number | null }>(() => ({
+  toast: null,
+  lift: null,
+}));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function hideToast(): void {
   clearTimeout(timer);
   useToast.setState({ toast: null });
+  // The strip outlasts its toast, to take a tap that was already on its way.
+  timer = setTimeout(() => useToast.setState({ lift: null }), MOMENT_MS);
 }
 
 function hideLater({ tone, action }: Toast): void {
@@ -35,7 +42,8 @@ function hideLater({ tone, action }: Toast): void {
 export function showToast(title: string, options: ToastOptions | Tint = {}, detail?: string): void {
   const given = typeof options === 'string' ? { tone: options, detail } : options;
   const toast = { ...given, title, tone: given.tone ?? 'green' };
-  useToast.setState({ toast });
+  // An open strip stays where it is: moving it would uncover rows and cover others.
+  useToast.setState(({ lift }) => ({ toast, lift: lift === 0 ? 0 : liftOverTickedRow() }));
   hideLater(toast);
   AccessibilityInfo.announceForAccessibility(`${title}. ${toast.detail ?? ''}`);
 }
@@ -58,7 +66,9 @@ export async function toastOnSave<Result>(
 function ToastCard({ toast, settled }: { toast: Toast; settled: boolean }): ReactElement {
   const { action, ...notice } = toast;
   const stay = (): void => clearTimeout(timer);
-  const go = (): void => hideLater(toast);
+  function go(): void {
+    if (useToast.getState().toast === toast) hideLater(toast);
+  }
   return (
     <Notice {...notice} style={[styles.card, { borderColor: tint[toast.tone].ink }]}>
       {action && (
@@ -85,20 +95,39 @@ export function ToastDock({ style }: { style?: StyleProp<ViewStyle> }): ReactEle
   const focused = useIsFocused();
   const toast = useToast((state) => (focused ? state.toast : null));
   const earlier = useMomentAgo(toast);
-  // The strip outlasts its toast, to take a tap that was already on its way.
+  const lift = useToast((state) => (focused ? state.lift : null));
   return (
-    <View role="status" style={(toast ?? earlier) && [style, styles.dock]}>
-      {toast && (
-        <SlideIn key={toast.title} distance={-space.sm} duration={150}>
-          <ToastCard toast={toast} settled={toast === earlier} />
-        </SlideIn>
-      )}
+    <View ref={focused ? noteStrip : undefined} collapsable={false}>
+      <View
+        role="status"
+        style={
+          lift !== null && [style, styles.dock, lift > 0 && { bottom: lift, position: 'absolute' }]
+        }
+      >
+        {toast && (
+          <SlideIn key={toast.title} distance={-space.sm} duration={150}>
+            <ToastCard toast={toast} settled={toast === earlier} />
+          </SlideIn>
+        )}
+      </View>
     </View>
   );
 }
 
+/** Ends a list with the room that the strip takes, so that rows at its end stay put when it closes. */
+export function ToastSlack(): ReactElement | null {
+  return useToast((state) => state.lift === 0) ? null : <View style={styles.dock} />;
+}
+
 const styles = StyleSheet.create({
-  dock: { minHeight: size.input + 2 * space.xs, paddingVertical: space.xs },
-  card: { borderWidth: 1, minHeight: size.input },
+  dock: { minHeight: STRIP_HEIGHT, paddingVertical: space.xs },
+  card: {
+    alignSelf: 'flex-end',
+    borderWidth: 1,
+    boxShadow: cardSurface.boxShadow,
+    maxWidth: size.formWidth,
+    minHeight: size.input,
+    width: '100%',
+  },
   untouchable: { pointerEvents: 'none' },
 });
