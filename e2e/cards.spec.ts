@@ -46,7 +46,7 @@ test('13 cards print offline on 2 pages, and the camera reads each one', async (
   await page.getByRole('button', { name: 'Take attendance' }).click();
   for (const [index, { picture }] of cards.entries()) {
     await showImages(page, picture);
-    await expect(counter(page)).toHaveText(`${index + 1}/13`);
+    await expect(counter(page)).toHaveText(`present ${index + 1} / total 13`);
     await expect(scanResult(page).getByText(names[index])).toBeVisible();
   }
 });

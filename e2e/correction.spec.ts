@@ -28,10 +28,10 @@ test('check 7: retaking the day keeps one session and logs one correction', asyn
   await button(page, 'Close').click();
 
   await button(page, 'Take attendance').click();
-  await expect(counter(page)).toHaveText('1/13');
+  await expect(counter(page)).toHaveText('present 1 / total 13');
   await scan(page, ben);
   await expect(scanResult(page)).toContainText('Correction');
-  await expect(counter(page)).toHaveText('2/13');
+  await expect(counter(page)).toHaveText('present 2 / total 13');
   await expectSynced(page);
 
   const { sessions, marks, corrections } = await organizer.stored(room);
@@ -49,9 +49,9 @@ test('a wrong scan is corrected from the recent scans, with the camera still on'
   await openScanner(page);
   await scan(page, ana);
   await button(page, 'Mark absent: Ana Lima').click();
-  await expect(counter(page)).toHaveText('0/13');
+  await expect(counter(page)).toHaveText('present 0 / total 13');
   await scan(page, ben);
-  await expect(counter(page)).toHaveText('1/13');
+  await expect(counter(page)).toHaveText('present 1 / total 13');
 });
 
 test('Session detail toggles offline, lists corrections and finishes a day left open', async ({
@@ -83,7 +83,7 @@ test('Session detail toggles offline, lists corrections and finishes a day left 
   await expect(shown(page, 'Finished: 1 present, 2 absent')).toBeVisible();
   await button(page, 'Continue scanning').click();
   await expect(shown(page, 'Not today: marking Mon 5 Jan 2026')).toBeVisible();
-  await expect(counter(page)).toHaveText('1/3');
+  await expect(counter(page)).toHaveText('present 1 / total 3');
 });
 
 test('fixing an old day changes nobody else’s record', async ({ page, organizer }) => {
@@ -107,7 +107,7 @@ test('fixing an old day changes nobody else’s record', async ({ page, organize
   await organizer.signIn(page);
   await openScanner(page);
   await page.getByLabel('Date').fill(date);
-  await expect(counter(page)).toHaveText('2/4');
+  await expect(counter(page)).toHaveText('present 2 / total 4');
   await scan(page, ana);
   await button(page, 'Finish').click();
   await expect(page.getByRole('dialog')).toContainText('Nobody will be marked absent');

@@ -31,7 +31,7 @@ test('the room and roll-call screens have no serious accessibility finding', asy
   await button(page, 'Take attendance').click();
   await scan(page, ...room.people.slice(0, 4));
   await showCodes(page, room.people[4].card);
-  await expect(counter(page)).toHaveText('5/13');
+  await expect(counter(page)).toHaveText('present 5 / total 13');
   await expectAccessible(page, 'scanner');
   await button(page, 'Manual list').click();
   await expectAccessible(page, 'manual-list');

@@ -38,7 +38,7 @@ test('check 8: three offline scans wait, then reach the server and another brows
   await expectSynced(page);
   const computer = await otherDevice({ viewport: { width: 1280, height: 800 } });
   await openScanner(computer);
-  await expect(counter(computer)).toHaveText('3/13');
+  await expect(counter(computer)).toHaveText('present 3 / total 13');
 });
 
 test('two doors offline, each finished: everyone scanned is present', async ({
@@ -77,13 +77,13 @@ test('two online devices share one counter, and a reversed scan is named', async
   const second = await otherDevice();
   for (const device of [page, second]) await openScanner(device);
   await scan(page, ana);
-  await expect(counter(second)).toHaveText('1/13');
+  await expect(counter(second)).toHaveText('present 1 / total 13');
   await scan(second, ana);
   await expect(scanResult(second)).toContainText('Already marked');
 
   await button(second, 'Mark absent: Ana Lima').click();
   await expect(page.getByRole('alert')).toContainText(/marked absent on another device.*Ana Lima/);
-  await expect(counter(page)).toHaveText('0/13');
+  await expect(counter(page)).toHaveText('present 0 / total 13');
   await button(page, 'OK').click();
   await expect(page.getByRole('alert')).toBeHidden();
 });
@@ -100,7 +100,7 @@ test('200 offline scans survive a reload and all reach the server', async ({
   await openScanner(page);
   for (let count = 2; count <= 200; count += 2) {
     await showCodes(page, room.people[count - 2].card, room.people[count - 1].card);
-    await expect(counter(page)).toHaveText(`${count}/200`);
+    await expect(counter(page)).toHaveText(`present ${count} / total 200`);
   }
   await page.reload();
   await expect(shown(page, '200 waiting to sync')).toBeVisible();
@@ -119,7 +119,7 @@ test('two tabs keep each other’s scans', async ({ page, context, organizer }) 
     await openScanner(each);
     await scan(each, room.people[index]);
   }
-  for (const each of [page, tab]) await expect(counter(each)).toHaveText('2/13');
+  for (const each of [page, tab]) await expect(counter(each)).toHaveText('present 2 / total 13');
   await tab.close();
   await context.setOffline(false);
   await expectSynced(page);
@@ -150,7 +150,7 @@ test('with an expired token, scanning goes on and the queue is sent after signin
   await button(page, 'Sign in').click();
   const token = (await pushed).request().headers().authorization.replace('Bearer ', '');
   expect((await new ApiCaller(organizer.url, token).pull()).marks).toHaveLength(1);
-  await expect(counter(page)).toHaveText('1/13');
+  await expect(counter(page)).toHaveText('present 1 / total 13');
 });
 
 test('ops left at sign-out wait for their own account, unseen by another', async ({
@@ -248,5 +248,5 @@ test('with the storage full, a scan is red and is not counted', async ({ page, o
   });
   await showCodes(page, ana.card);
   await expect(scanResult(page)).toContainText(/Not saved.*storage is full/);
-  await expect(counter(page)).toHaveText('0/13');
+  await expect(counter(page)).toHaveText('present 0 / total 13');
 });

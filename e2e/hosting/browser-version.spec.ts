@@ -60,7 +60,7 @@ test('signed in and offline at once, it reloads and scans, within its own origin
     await page.reload();
     await openScanner(page);
     await scan(page, people[0]);
-    await expect(counter(page)).toHaveText('1/13');
+    await expect(counter(page)).toHaveText('present 1 / total 13');
   } finally {
     await server.restart();
   }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { MessagePanel } from '@/components/ui/panel';
-import type { CameraProblem } from '@/lib/scanner/camera-contract';
+import type { Camera, CameraProblem } from '@/lib/scanner/camera/camera-contract';
 
 import { openCameraSettings } from './open-camera-settings';
 
@@ -27,19 +27,19 @@ const EXPLANATIONS: Record<CameraProblem, { title: string; hint: string }> = {
   },
 };
 
-export function CameraTrouble({
-  problem,
-  onRetry,
-}: {
-  problem: CameraProblem;
-  onRetry: () => void;
-}): ReactElement {
+export function CameraTrouble({ camera }: { camera: Camera }): ReactElement | null {
+  const { problem, retry, switchCamera } = camera;
+  if (!problem) return null;
+  const unavailable = problem === 'missing' || problem === 'busy';
   return (
     <MessagePanel icon={CameraOff} ink="amber" {...EXPLANATIONS[problem]}>
-      {['denied', 'missing', 'busy'].includes(problem) && (
-        <Button small label="Open settings" onPress={() => openCameraSettings(onRetry)} />
+      {(unavailable || problem === 'denied') && (
+        <Button small label="Open settings" onPress={() => openCameraSettings(retry)} />
       )}
-      {problem !== 'insecure' && <Button small look="soft" label="Try again" onPress={onRetry} />}
+      {problem !== 'insecure' && <Button small look="soft" label="Try again" onPress={retry} />}
+      {unavailable && switchCamera && (
+        <Button small look="soft" label="Switch camera" onPress={switchCamera} />
+      )}
     </MessagePanel>
   );
 }

@@ -1,56 +1,65 @@
-import { readCard, type Participant, type SessionKey } from '@qr-attendance/rules';
+import { markChange, readCard, type Participant, type SessionKey } from '@qr-attendance/rules';
+import * as z from 'zod';
 
-import type { Workspace } from '../workspace/workspace';
 import { describeStorageError } from '../store/storage-error';
+import type { Workspace } from '../workspace/workspace';
 
 // A queue is waiting at the door: a slow server gets no longer than this to name a new card.
-const SECOND_LOOK_MS = 2000;
+export const SECOND_LOOK_MS = 400;
 
-export type ScanResult = {
-  tone: 'green' | 'amber' | 'red';
-  title: string;
-  detail?: string;
-  /** Set when the person is now present. */
-  participantId?: string;
-};
+/** What came of one card. It is stored, and so holds no name that a deletion would have to erase. */
+export const scanRecord = z.object({
+  id: z.string(),
+  date: z.string(),
+  at: z.string(),
+  outcome: z.enum(['marked', 'repeat', 'other room', 'unknown', 'inactive', 'not saved']),
+  holder: z.object({ roomId: z.string(), id: z.string() }).optional(),
+  change: markChange.optional(),
+  reason: z.string().optional(),
+});
+export type Scan = z.output<typeof scanRecord>;
 
 export type ScanMeans = Pick<Workspace, 'store' | 'actions'> & {
   sync: Pick<Workspace['sync'], 'now'>;
 };
 
-const UNKNOWN: ScanResult = { tone: 'red', title: 'Unknown code' };
-
-async function findHolder(
-  { store, sync }: ScanMeans,
-  roomId: string,
-  qrToken: string,
-): Promise<Participant | undefined> {
-  const holder = (): Participant | undefined => store.view.in(roomId).holderOf(qrToken);
-  // They may just have been added at the computer.
-  if (!holder())
-    await Promise.race([sync.now(), new Promise((resolve) => setTimeout(resolve, SECOND_LOOK_MS))]);
-  return holder();
+/** Whose card this is, in any room that this device knows. */
+export function holderOf({ store }: ScanMeans, text: string): Participant | undefined {
+  const card = readCard(text);
+  const known = card && store.view.rooms().some(({ id }) => id === card.roomId);
+  return known ? store.view.in(card.roomId).holderOf(card.qrToken) : undefined;
 }
 
-/** Takes the text of one QR code. Green is only ever returned for a mark that is durable. */
-export async function scanCard(
+async function judge(
   means: ScanMeans,
   day: SessionKey,
   text: string,
-): Promise<ScanResult> {
+): Promise<Omit<Scan, 'id' | 'date' | 'at'>> {
   const card = readCard(text);
-  if (!card) return UNKNOWN;
-  if (card.roomId !== day.roomId) return { tone: 'red', title: 'Not in this room' };
-  const person = await findHolder(means, card.roomId, card.qrToken);
-  if (!person) return UNKNOWN;
-  const { id: participantId, name } = person;
-  if (!person.active) return { tone: 'red', title: 'Participant inactive', detail: name };
+  if (!card) return { outcome: 'unknown' };
+  // They may just have been added at the computer.
+  if (card.roomId === day.roomId && !holderOf(means, text))
+    await Promise.race([means.sync.now(), new Promise((done) => setTimeout(done, SECOND_LOOK_MS))]);
+  const person = holderOf(means, text);
+  const holder = person && { roomId: person.roomId, id: person.id };
+  if (card.roomId !== day.roomId) return { outcome: 'other room', holder };
+  if (!person) return { outcome: 'unknown' };
+  if (!person.active) return { outcome: 'inactive', holder };
   try {
-    const outcome = await means.actions.mark({ ...day, participantId }, 'present', 'scan');
-    if (!outcome) return { tone: 'amber', title: 'Already marked', detail: name, participantId };
-    const detail = outcome.from === 'absent' ? 'Correction: was absent, now present' : 'Present';
-    return { tone: 'green', title: name, detail, participantId };
+    const change = await means.actions.mark(
+      { ...day, participantId: person.id },
+      'present',
+      'scan',
+    );
+    return change ? { outcome: 'marked', holder, change } : { outcome: 'repeat', holder };
   } catch (error) {
-    return { tone: 'red', title: 'Not saved', detail: `${name}. ${describeStorageError(error)}` };
+    return { outcome: 'not saved', holder, reason: describeStorageError(error) };
   }
+}
+
+/** Takes the text of one QR code. "Marked" is only ever said of a mark that is durable. */
+export async function scanCard(means: ScanMeans, day: SessionKey, text: string): Promise<Scan> {
+  const { store } = means;
+  const at = new Date(store.now()).toISOString();
+  return { id: store.device.newId(), date: day.date, at, ...(await judge(means, day, text)) };
 }

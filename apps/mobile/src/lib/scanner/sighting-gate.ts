@@ -15,6 +15,10 @@ export class SightingGate {
     return !known;
   }
 
+  isInView(text: string): boolean {
+    return this.unseenFor.has(text);
+  }
+
   /** Call every `GATE_TICK_MS`. */
   tick(): void {
     const now = performance.now();

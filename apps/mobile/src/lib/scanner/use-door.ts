@@ -1,66 +1,81 @@
 import type { SessionKey } from '@qr-attendance/rules';
-import { startTransition, useEffect, useState } from 'react';
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useWorkspace } from '../workspace/hooks';
-import { signal } from './feedback';
-import { scanCard, type ScanResult } from './scan-card';
-import { GATE_TICK_MS, SightingGate } from './sighting-gate';
+import { Door } from './door';
+import { DoorLog } from './door-log';
+import { useScannerPreferences } from './preferences';
+import type { Scan } from './scan-card';
+import { wordScan, type ScanWording, type Tone } from './scan-wording';
+import type { Speaker } from './sounds/files';
+import { openSpeaker } from './sounds/speaker';
 
-const SHOWN_MS = 3500;
-// Results this close together come from cards that were in view at once, so both stay up.
-const TOGETHER_MS = 250;
-const RECENT_SCANS = 20;
-
-export type ShownResult = ScanResult & { at: number; key: number };
-
-export type Door = {
-  /** Give it every code that the camera sees, as often as it sees it. */
-  see: (text: string) => void;
-  results: ShownResult[];
-  /** Participant ids, newest first. */
-  recent: string[];
+const HAPTICS: Record<Tone, () => Promise<void>> = {
+  green: () => impactAsync(ImpactFeedbackStyle.Medium),
+  amber: () => notificationAsync(NotificationFeedbackType.Warning),
+  red: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-/** One roll call's stream of cards. */
-export function useDoor(day: SessionKey): Door {
+/** Tells the hand and the ear what the screen shows. A device that can do neither still scans. */
+function signal({ tone, verdict, name, detail }: ScanWording, speaker: Speaker | null): void {
+  speaker?.play(tone).catch(() => {});
+  HAPTICS[tone]().catch(() => {});
+  AccessibilityInfo.announceForAccessibility([name, verdict, detail].filter(Boolean).join('. '));
+}
+
+/** Null while it is being read. Only the first `askedDate` counts. */
+export function useDoorLog(roomId: string, askedDate: string | undefined): DoorLog | null {
+  const { store } = useWorkspace();
+  const [firstAsked] = useState(askedDate);
+  const [log, setLog] = useState<DoorLog | null>(null);
+  useEffect(
+    () => void DoorLog.open(store, roomId, firstAsked).then(setLog),
+    [store, roomId, firstAsked],
+  );
+  return log;
+}
+
+export function useDoor({ roomId, date }: SessionKey, log: DoorLog): Door {
   const workspace = useWorkspace();
-  const [gate] = useState(() => new SightingGate());
-  const [results, setResults] = useState<ShownResult[]>([]);
-  const [recent, setRecent] = useState({ date: day.date, ids: [] as string[] });
+  const muted = useScannerPreferences((preferences) => preferences.muted);
+  const speaker = useRef<Speaker>(null);
+  const door = useMemo(
+    () => new Door(workspace, { roomId, date }, log),
+    [workspace, roomId, date, log],
+  );
 
   useEffect(() => {
-    const timer = setInterval(() => gate.tick(), GATE_TICK_MS);
-    return () => clearInterval(timer);
-  }, [gate]);
+    if (muted) return;
+    speaker.current = openSpeaker();
+    return () => {
+      speaker.current?.close();
+      speaker.current = null;
+    };
+  }, [muted]);
 
-  useEffect(() => {
-    if (results.length === 0) return;
-    const timer = setTimeout(() => setResults([]), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [results]);
+  useEffect(
+    () => door.open((scan) => signal(wordScan(workspace.store.view, scan), speaker.current)),
+    [door, workspace],
+  );
+  return door;
+}
 
-  function show(result: ScanResult): void {
-    signal(result);
-    const at = performance.now();
-    setResults((shown) => {
-      const last = shown.at(-1);
-      const next = { ...result, at, key: (last?.key ?? 0) + 1 };
-      return last && at - last.at < TOGETHER_MS ? [last, next] : [next];
-    });
-    const { participantId } = result;
-    if (!participantId) return;
-    // The list may follow a frame later; the result must not wait for it.
-    startTransition(() =>
-      setRecent(({ date, ids }) => {
-        const others = date === day.date ? ids.filter((id) => id !== participantId) : [];
-        return { date: day.date, ids: [participantId, ...others].slice(0, RECENT_SCANS) };
+/** The list may follow a frame later; the result on the camera must not wait for it. */
+export function useRecentScans(door: Door): Scan[] {
+  const [listed, setListed] = useState<{ door: Door; recent: Scan[] }>();
+  useEffect(
+    () =>
+      door.state.subscribe(({ recent }, before) => {
+        if (recent !== before.recent) startTransition(() => setListed({ door, recent }));
       }),
-    );
-  }
-
-  function see(text: string): void {
-    if (gate.admits(text)) void scanCard(workspace, day, text).then(show);
-  }
-
-  return { see, results, recent: recent.date === day.date ? recent.ids : [] };
+    [door],
+  );
+  return listed?.door === door ? listed.recent : door.state.getInitialState().recent;
 }

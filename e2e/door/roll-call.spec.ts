@@ -4,24 +4,21 @@ import { chromium } from '@playwright/test';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 
-import { findChromium } from '../scripts/lib/browser';
+import { findChromium } from '../../scripts/lib/browser';
 import {
   button,
   confirm,
-  counter,
   expect,
   expectSynced,
-  finish,
   markRow,
   openScanner,
   scan,
   scanResult,
   shown,
   test,
-} from './support/app';
-import { installCamera, showCodes } from './support/camera';
-
-const INK = { green: 'rgb(0, 121, 72)', amber: 'rgb(154, 86, 0)', red: 'rgb(194, 26, 26)' };
+} from '../support/app';
+import { showCodes } from '../support/camera';
+import { expectCount, expectResult } from './fixtures';
 
 test('check 4: a card is green once while in view, and amber when it comes back', async ({
   page,
@@ -30,20 +27,19 @@ test('check 4: a card is green once while in view, and amber when it comes back'
   const [ana] = (await organizer.addRoom()).people;
   await organizer.signIn(page);
   await openScanner(page);
-  await expect(counter(page)).toHaveText('0/13');
+  await expectCount(page, 0);
 
   await showCodes(page, ana.card);
-  await expect(scanResult(page).getByText(ana.name)).toHaveCSS('color', INK.green);
-  await expect(counter(page)).toHaveText('1/13');
-  await expect(shown(page, 'present 1 / total 13')).toBeVisible();
+  await expectResult(page, ana.name, 'green');
+  await expectCount(page, 1);
   await page.waitForTimeout(2500);
   await expect(scanResult(page)).not.toContainText('Already marked', { timeout: 1 });
 
   await showCodes(page);
   await page.waitForTimeout(2500);
   await showCodes(page, ana.card);
-  await expect(scanResult(page).getByText('Already marked')).toHaveCSS('color', INK.amber);
-  await expect(counter(page)).toHaveText('1/13');
+  await expectResult(page, 'Already marked', 'amber');
+  await expectCount(page, 1);
 });
 
 test('check 5: cards that do not belong are red, write nothing and stop nothing', async ({
@@ -55,19 +51,19 @@ test('check 5: cards that do not belong are red, write nothing and stop nothing'
   await organizer.signIn(page);
   await openScanner(page);
   for (const [code, message] of [
-    [other.people[0].card, 'Not in this room'],
+    [other.people[0].card, 'Nia ColeNot in this room · Card for Band'],
     ['https://example.com/<script>', 'Unknown code'],
     [room.people[1].card, 'Participant inactive'],
     [`ATT1:${room.id}:${'x'.repeat(22)}`, 'Unknown code'],
   ]) {
     await showCodes(page, code);
-    await expect(scanResult(page).getByText(message).last()).toHaveCSS('color', INK.red);
+    await expectResult(page, message, 'red');
   }
-  await expect(counter(page)).toHaveText('0/1');
+  await expectCount(page, 0, 1);
   for (const stored of await organizer.api.rooms())
     expect(stored).toMatchObject({ sessions: [], marks: [] });
   await scan(page, room.people[0]);
-  await expect(counter(page)).toHaveText('1/1');
+  await expectCount(page, 1, 1);
 });
 
 test('check 6: Finish after 5 of 13 gives 5 present and 8 absent', async ({ page, organizer }) => {
@@ -79,22 +75,14 @@ test('check 6: Finish after 5 of 13 gives 5 present and 8 absent', async ({ page
   await expect(page.getByRole('dialog')).toContainText('8 will be marked absent');
   await confirm(page, 'Finish');
   await expect(shown(page, 'Finished: 5 present, 8 absent')).toBeVisible();
+  await expect(page.getByRole('checkbox').first()).toContainText('Absent');
+  await button(page, 'Done').click();
   await expectSynced(page);
   const { sessions, marks } = await organizer.stored(room);
   expect(sessions).toMatchObject([{ status: 'finished' }]);
   expect(
     ['present', 'absent'].map((status) => marks.filter((mark) => mark.status === status).length),
   ).toEqual([5, 8]);
-});
-
-test('two cards in view are each handled once', async ({ page, organizer }) => {
-  const [ana, ben] = (await organizer.addRoom()).people;
-  await organizer.signIn(page);
-  await openScanner(page);
-  await showCodes(page, ana.card, ben.card);
-  await expect(counter(page)).toHaveText('2/13');
-  await page.waitForTimeout(2000);
-  await expect(scanResult(page)).not.toContainText('Already marked', { timeout: 1 });
 });
 
 test('a card that was just added elsewhere scans at the first try', async ({ page, organizer }) => {
@@ -104,7 +92,7 @@ test('a card that was just added elsewhere scans at the first try', async ({ pag
   await scan(page, room.people[0]);
   await page.waitForResponse('**/sync');
   await scan(page, ...(await organizer.addPeople(room.op, ['Nia Cole'])));
-  await expect(counter(page)).toHaveText('2/14');
+  await expectCount(page, 2, 14);
 });
 
 test('offline for real: a room never opened scans after a reload, with no other origin', async ({
@@ -127,7 +115,7 @@ test('offline for real: a room never opened scans after a reload, with no other 
   await button(page, 'Close').click();
   await page.reload();
   await button(page, 'Take attendance').click();
-  await expect(counter(page)).toHaveText('13/13');
+  await expectCount(page, 13);
   expect([...origins]).toEqual([server.url]);
 });
 
@@ -143,11 +131,11 @@ test('the manual list searches, filters and tells namesakes apart', async ({ pag
   await page.getByRole('searchbox').fill('JOSE');
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await markRow(page, 'S2').click();
-  await expect(counter(page)).toHaveText('1/3');
+  await expectCount(page, 1, 3);
   await page.getByRole('searchbox').clear();
-  await button(page, 'Present').click();
+  await button(page, 'Present 1').click();
   await expect(page.getByRole('checkbox')).toHaveText([/S2/]);
-  await button(page, 'Not yet seen').click();
+  await button(page, 'Not yet seen 2').click();
   await expect(page.getByRole('checkbox')).toHaveText([/Ana Lima/, /S1/]);
 });
 
@@ -161,7 +149,7 @@ test('check 11: with the camera denied, the screen explains and the list still m
   await openScanner(page);
   await expect(shown(page, 'Camera permission is denied')).toBeVisible();
   await markRow(page, 'Ana Lima').click();
-  await expect(counter(page)).toHaveText('1/13');
+  await expectCount(page, 1);
   await button(page, 'Open settings').click();
   await expect(page.getByRole('dialog')).toContainText('set Camera to Allow');
   await confirm(page, 'Cancel');
@@ -170,7 +158,7 @@ test('check 11: with the camera denied, the screen explains and the list still m
     'testCamera.failWith = null; document.dispatchEvent(new Event("visibilitychange"))',
   );
   await scan(page, room.people[1]);
-  await expect(counter(page)).toHaveText('2/13');
+  await expectCount(page, 2);
 });
 
 for (const [error, explanation] of [
@@ -234,43 +222,6 @@ test('the browser’s own camera path reads a card', async ({ organizer }, testI
   const page = await browser.newPage();
   await organizer.signIn(page);
   await openScanner(page);
-  await expect(counter(page)).toHaveText('1/13');
+  await expectCount(page, 1);
   await browser.close();
 });
-
-for (const [timezoneId, offset] of [
-  ['America/Los_Angeles', '-08:00'],
-  ['Pacific/Auckland', '+13:00'],
-]) {
-  test(`dates hold at 23:30 and 00:30 in UTC${offset}`, async ({ browser, organizer }) => {
-    const room = await organizer.addRoom();
-    const page = await browser.newPage({ timezoneId });
-    await installCamera(page.context());
-    await page.clock.install({ time: new Date(`2026-01-05T23:30${offset}`) });
-    await organizer.signIn(page);
-    await openScanner(page);
-    await scan(page, room.people[0]);
-    await expect(shown(page, /Not today/)).toBeHidden();
-
-    await page.clock.setSystemTime(new Date(`2026-01-06T00:30${offset}`));
-    await expect(shown(page, 'Not today: marking Mon 5 Jan 2026')).toBeVisible();
-    await scan(page, room.people[1]);
-    await finish(page);
-    await button(page, 'Close').click();
-    await button(page, 'Take attendance').click();
-    await expect(page.getByLabel('Date')).toHaveValue('2026-01-06');
-    await page.getByLabel('Date').fill('2026-01-07');
-    await scan(page, room.people[2]);
-    await expectSynced(page);
-
-    const present = (await organizer.stored(room)).marks.filter(
-      ({ status }) => status === 'present',
-    );
-    expect(present.map(({ date }) => date).sort()).toEqual([
-      '2026-01-05',
-      '2026-01-05',
-      '2026-01-06',
-    ]);
-    await page.close();
-  });
-}

@@ -11,10 +11,11 @@ async function codesIn(frame: ImageBitmap): Promise<string[]> {
   if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
   context.drawImage(frame, 0, 0);
   frame.close();
-  // Cards are dark on light, and a QR code is found at any angle without turning the picture.
   const codes = await readBarcodes(context.getImageData(0, 0, width, height), {
     formats: ['QRCode'],
-    tryInvert: false,
+    // A card on a phone in dark mode is light on dark.
+    tryInvert: true,
+    // A QR code is found at any angle without turning the picture.
     tryRotate: false,
   });
   return codes.map(({ text }) => text);

@@ -1,0 +1,103 @@
+import {
+  longDay,
+  planFinish,
+  today,
+  type Participant,
+  type SessionKey,
+} from '@qr-attendance/rules';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { AppText } from '@/components/ui/app-text';
+import { askToConfirm } from '@/components/ui/confirm';
+import { showToast, toastOnSave } from '@/components/ui/toast';
+import type { RoomView } from '@/lib/store/room-view';
+import type { Workspace } from '@/lib/workspace/workspace';
+
+const NAMED = 60;
+
+type Outlook = Record<'absent' | 'absentNames' | 'leftOut' | 'leftOutNames' | 'warning', string>;
+
+function namesOf(room: RoomView, people: Participant[]): string {
+  const names = people.slice(0, NAMED).map((person) => {
+    const id = room.namesakeId(person);
+    return id ? `${person.name} (${id})` : person.name;
+  });
+  return names.join(', ') + (people.length > NAMED ? ` and ${people.length - NAMED} more` : '');
+}
+
+function warningFor(room: RoomView, date: string): string {
+  if (room.days.get(date)?.presentCount) return '';
+  return room.participantCount === 0
+    ? 'This room has no participants yet.'
+    : 'Nobody has been marked present.';
+}
+
+function outlookOf(room: RoomView, date: string): Outlook | null {
+  // Another device may delete the room under the dialog.
+  if (!room.days.has(date)) return null;
+  const { absent, leftOut } = planFinish(room.rollCall(date), today());
+  return {
+    warning: warningFor(room, date),
+    absent: `${absent.length || 'Nobody'} will be marked absent`,
+    absentNames: namesOf(room, absent),
+    leftOut: `${leftOut.length} left out: this day will not count for them`,
+    leftOutNames: namesOf(room, leftOut),
+  };
+}
+
+function Group({ title, names }: { title: string; names: string }): ReactElement {
+  return (
+    <View>
+      <AppText kind="strong">{title}</AppText>
+      {names ? <AppText ink="grey">{names}</AppText> : null}
+    </View>
+  );
+}
+
+/** It follows the store, since another door's scans arrive while it is being read. */
+function FinishOutlook({
+  store,
+  day,
+}: Pick<Workspace, 'store'> & { day: SessionKey }): ReactElement | null {
+  const outlook = useStore(
+    store.state,
+    useShallow(({ view }) => outlookOf(view.in(day.roomId), day.date)),
+  );
+  if (!outlook) return null;
+  const { warning, absent, absentNames, leftOut, leftOutNames } = outlook;
+  return (
+    <>
+      {warning ? (
+        <AppText kind="strong" ink="amber">
+          {warning}
+        </AppText>
+      ) : (
+        <AppText ink="grey">
+          Scans at another door will still count, and any mark can be corrected afterwards.
+        </AppText>
+      )}
+      <Group title={absent} names={absentNames} />
+      {leftOutNames ? <Group title={leftOut} names={leftOutNames} /> : null}
+    </>
+  );
+}
+
+/** Says who will be marked absent, and finishes if the organizer agrees. The day must be loaded. */
+export async function confirmFinish(
+  { store, actions }: Workspace,
+  day: SessionKey,
+): Promise<boolean> {
+  const doubtful = warningFor(store.view.in(day.roomId), day.date) !== '';
+  const agreed = await askToConfirm({
+    title: `Finish ${longDay(day.date)}?`,
+    content: <FinishOutlook store={store} day={day} />,
+    yes: doubtful ? 'Finish anyway' : 'Finish',
+    lead: doubtful ? 'no' : 'yes',
+  });
+  if (!agreed || !(await toastOnSave(actions.finish(day)))) return false;
+  showToast('Session finished');
+  return true;
+}
