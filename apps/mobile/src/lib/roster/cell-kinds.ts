@@ -26,5 +26,9 @@ export function looksLikeName(text: string): boolean {
 /** Three characters or more with a digit, and neither a date nor an amount. */
 export function looksLikeId(text: string): boolean {
   const isDateOrAmount = /^(\d{1,4}([-/.])\d\d?\2\d{1,4}|\d+\.\d\d?)$/.test(text);
-  return /^[\p{L}\p{N}][\p{L}\p{N}_./-]{2,}$/u.test(text) && DIGIT.test(text) && !isDateOrAmount;
+  return (
+    /^[\p{L}\p{N}]([\p{L}\p{N}_./-]{2,}|\d*([ ,]\d{3}){2,})$/u.test(text) &&
+    DIGIT.test(text) &&
+    !isDateOrAmount
+  );
 }

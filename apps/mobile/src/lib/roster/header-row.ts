@@ -83,7 +83,8 @@ export function findHeader(rows: SheetRow[]): number {
     const values = filledCellsOf(below, at);
     return looksLikeName(text) && values.length > 0 && values.every(isValue);
   });
-  return (standsOut || rolesIn(row, below).length > 1) && !row.cells.some(isValue) ? top : top - 1;
+  const isWorded = rolesIn(row, below).length > 1 || /\bname\b/i.test(row.cells.join());
+  return (standsOut || isWorded) && !row.cells.some(isValue) ? top : top - 1;
 }
 
 /** Each column's heading; a header of two rows leaves some of them in the upper one. */

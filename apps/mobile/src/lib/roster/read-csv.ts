@@ -36,8 +36,11 @@ function split(text: string, delimiter: string, maxRows: number): Line[] {
 
 /** The one that splits the most rows. Papa's own guess is misled by titles and by commas in names. */
 function guessDelimiter(text: string): string {
-  const splits = ({ cells, badQuote }: Line): boolean => cells.length > 1 && !badQuote;
-  const scores = DELIMITERS.map((one) => split(text.slice(0, 1e5), one, 60).filter(splits).length);
+  const scores = DELIMITERS.map((delimiter) => {
+    const lines = split(text.slice(0, 100_000), delimiter, 60);
+    const count = lines.filter(({ cells, badQuote }) => cells.length > 1 && !badQuote).length;
+    return count >= lines.length / 2 || lines[0].cells.length > 1 ? count : 0;
+  });
   return DELIMITERS[scores.indexOf(Math.max(1, ...scores))] ?? ',';
 }
 
@@ -68,7 +71,7 @@ function mendCommas(lines: Line[]): Line[] {
 export function readCsv(bytes: Uint8Array): SheetRow[] {
   const decoded = decode(bytes);
   // UTF-16 without a byte order mark is valid UTF-8 with a NUL beside every letter.
-  if (decoded.includes('\0')) throw new RosterRefusal(NOT_UTF8);
+  if (/^(.\0.\0|\0.\0.)/s.test(decoded)) throw new RosterRefusal(NOT_UTF8);
   const declared = /^"?sep=(.)"?[,;]*(?=[\r\n])/i.exec(decoded);
   const text = decoded
     .slice(declared?.[0].length)

@@ -116,6 +116,11 @@ test('one person’s rows share an ID, also one without a digit', async () => {
   expect([people.map(([, id]) => id), skipped]).toEqual([['QX7A', 'QXRB'], 2]);
 });
 
+test('an ID may be written in thousands', async () => {
+  const { people } = await read('DNI;Name\n40 111 222;Ken Ito\n39,777,104;Ute Gil');
+  expect(people.map(([, id]) => id)).toEqual(['40 111 222', '39,777,104']);
+});
+
 test('people that a sort left above the header are kept', async () => {
   expect(await namesIn('Eva Roth,4101\nKen Ito,4102\nName,ID\nUte Gil,4103')).toHaveLength(3);
 });

@@ -91,6 +91,7 @@ describe('takes no ID from', () => {
 
 test.each([
   ['Name\nVoigt, Mara\n"Núñez, Teo"\nIto,Ken', ['Voigt, Mara', 'Núñez, Teo', 'Ito,Ken']],
+  ['Name\nMara; Voigt\nKen\0Ito\nUte Gil', ['Mara; Voigt', 'Ken Ito', 'Ute Gil']],
   ['Voigt, Mara\nNúñez, Teo', ['Voigt, Mara', 'Núñez, Teo']],
   ['Name,ID\nVoigt, Mara,41\nKen Ito,57', ['Voigt, Mara', 'Ken Ito']],
   ['Name;Note\nVoigt, Mara;a, b, c\nNúñez, Teo;d, e, f', ['Voigt, Mara', 'Núñez, Teo']],
