@@ -64,6 +64,7 @@ model Participant {
   ledger          Ledger  @relation(fields: [ownerId], references: [ownerId], onDelete: Cascade)
 
   @@index([ownerId, revision])
+  @@index([roomId, externalId])
 }
 
 model Session {

@@ -93,7 +93,7 @@ export class Organizer {
     await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
     await page.getByRole('button', { name: 'Sign in', exact: true }).click();
     await expect(page.getByRole('heading', { name: 'Rooms' })).toBeVisible({ timeout: 30_000 });
-    await expect(page.getByText(/Looking for your rooms|Loading your rooms/)).toBeHidden({
+    await expect(page.getByText(/Loading your rooms/)).toHaveCount(0, {
       timeout: 60_000,
     });
   }

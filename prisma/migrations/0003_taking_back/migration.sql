@@ -3,6 +3,7 @@
 ALTER TABLE "Room" ADD COLUMN "stamps" TEXT;
 
 ALTER TABLE "Participant" ADD COLUMN "stamps" TEXT, ADD COLUMN "activations" TEXT;
+CREATE INDEX "Participant_roomId_externalId_idx" ON "Participant" ("roomId", "externalId");
 
 ALTER TABLE "Session" ADD COLUMN "finishedAt" TEXT, ADD COLUMN "deletedAt" TEXT;
 

@@ -40,7 +40,6 @@ function newParticipants(roomId: string, rows: JudgedRow[]): Participant[] {
 /** Asks for the file's own IDs alone, since a room may hold any number of people. */
 async function idsAlreadyInRoom(
   tx: Transaction,
-  ownerId: string,
   roomId: string,
   rows: ImportRow[],
 ): Promise<string[]> {
@@ -49,9 +48,10 @@ async function idsAlreadyInRoom(
   );
   if (wanted.length === 0) return [];
   const [{ found }] = await sqlWithin(tx)<{ found: string[] }>(
-    `SELECT coalesce(json_agg("externalId"), '[]') AS found FROM "Participant"
-      WHERE "ownerId" = $1 AND "roomId" = $2::uuid AND "externalId" = ANY($3::text[])`,
-    [ownerId, roomId, wanted],
+    // LIMIT keeps each lookup an index probe. `= ANY` would compare every person with every ID.
+    `SELECT coalesce(json_agg(wanted), '[]') AS found FROM unnest($2::text[]) wanted,
+      LATERAL (SELECT FROM "Participant" WHERE "roomId" = $1::uuid AND "externalId" = wanted LIMIT 1) p`,
+    [roomId, wanted],
   );
   return found;
 }
@@ -68,7 +68,7 @@ export async function importPeople(
     if ((await tx.room.count({ where: { id: roomId, ownerId, deletedAt: null } })) === 0)
       throw new ApiError(UNKNOWN_ROOM.status, UNKNOWN_ROOM.code, UNKNOWN_ROOM.message);
 
-    const judged = judgeImportRows(rows, await idsAlreadyInRoom(tx, ownerId, roomId, rows));
+    const judged = judgeImportRows(rows, await idsAlreadyInRoom(tx, roomId, rows));
     const participants = newParticipants(
       roomId,
       judged.filter((row) => !row.skip),

@@ -6,9 +6,9 @@ import { setTimeout } from 'node:timers/promises';
 
 import { closeDatabase, openMemoryDatabase } from '@/lib/database/open';
 import { ApiError, route, SERVER_FAILED, type RouteHandler } from '@/lib/http';
-import { sendResponse, toRequest } from '@/lib/http/node-messages';
 
 import { callRoute } from './call-route';
+import { sendResponse, toRequest } from './node-messages';
 
 /** What happens to one call, in place of reaching its route and coming back. */
 export type Fault = (request: Request, serve: RouteHandler) => Promise<Response>;

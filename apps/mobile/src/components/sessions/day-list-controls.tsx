@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Pills } from '@/components/ui/pills';
-import { SearchBox } from '@/components/ui/search-box';
 import type { DayFilter, DayList } from '@/lib/sessions/use-day-list';
 
 const LABELS: Record<DayFilter, string> = {
@@ -27,14 +26,5 @@ export function DayFilters({ list, filters }: Props): ReactElement {
       value={list.filter}
       onChange={list.setFilter}
     />
-  );
-}
-
-export function DayListControls({ list, filters }: Props): ReactElement {
-  return (
-    <>
-      <SearchBox value={list.query} onChange={list.setQuery} />
-      <DayFilters list={list} filters={filters} />
-    </>
   );
 }

@@ -10,6 +10,7 @@ import { SyncNotices } from '@/components/sync/sync-notices';
 import { Button } from '@/components/ui/button';
 import { ListPage } from '@/components/ui/page';
 import { MessagePanel } from '@/components/ui/panel';
+import { SearchBox } from '@/components/ui/search-box';
 import { space } from '@/constants/theme';
 import { useDayCounts } from '@/lib/sessions/use-day-counts';
 import { useDayList } from '@/lib/sessions/use-day-list';
@@ -18,7 +19,7 @@ import { useWorkspace } from '@/lib/workspace/hooks';
 
 import { confirmFinish } from './confirm-finish';
 import { CorrectionRow } from './correction-row';
-import { DayListControls } from './day-list-controls';
+import { DayFilters } from './day-list-controls';
 import { DayPlaceholder } from './day-placeholder';
 import { MarkRow } from './mark-row';
 import { SessionButtons } from './session-buttons';
@@ -40,6 +41,7 @@ export function SessionDetail({ session, summary }: Props): ReactElement {
   const { present, absent, loaded } = counts;
   const showsLog = list.filter === 'corrections';
   const sessions = `/room/${roomId}/sessions` as const;
+  const buttons = <SessionButtons day={day} markCount={loaded ? present + absent : null} />;
   useCloseSync();
   return (
     <ListPage<string | Correction>
@@ -69,6 +71,7 @@ export function SessionDetail({ session, summary }: Props): ReactElement {
           <DayPlaceholder loading={counts} roomIsEmpty={list.roomIsEmpty} />
         )
       }
+      after={summary && buttons}
       footer={
         <>
           <Button
@@ -97,19 +100,20 @@ export function SessionDetail({ session, summary }: Props): ReactElement {
       }
     >
       <SyncNotices />
+      {!summary && buttons}
       <View style={styles.tools}>
-        <SessionButtons day={day} markCount={loaded ? present + absent : null} />
+        <View style={styles.search}>
+          <SearchBox value={list.query} onChange={list.setQuery} />
+        </View>
         <SyncChip />
       </View>
-      <DayListControls
-        list={list}
-        filters={['all', 'present', 'absent', 'unmarked', 'corrections']}
-      />
+      <DayFilters list={list} filters={['all', 'present', 'absent', 'unmarked', 'corrections']} />
     </ListPage>
   );
 }
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
-  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, justifyContent: 'space-between' },
+  tools: { alignItems: 'center', flexDirection: 'row', gap: space.sm },
+  search: { flex: 1, minWidth: '45%' },
 });

@@ -8,7 +8,7 @@ export const SYNC_RECORD_KEY = 'sync';
 const syncRecord = z.object({
   cursor: z.string().nullable(),
   generation: z.string().nullable(),
-  /** The last page stored was not the last that the server had. */
+  /** The server is known to hold rows that this device has not pulled. */
   partway: z.boolean().default(false),
   /** Milliseconds to add to this device's clock to get the server's. */
   clockOffset: z.number(),

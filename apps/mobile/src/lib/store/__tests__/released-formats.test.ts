@@ -1,11 +1,15 @@
+import type { SyncReply } from '@qr-attendance/rules';
 import { expect, test } from 'vitest';
 
-import { withStandIn } from '../../sync/__tests__/two-phones';
+import { syncAll, withStandIn } from '../../sync/__tests__/two-phones';
 import { describeChange, problemOf } from '../../sync/queue-status';
 import { MemoryDisk } from '../../testing/memory-disk';
 import { TestPhone } from '../../testing/test-phone';
 // What release 0.1.0 left on a device. Never edit it: a new format gets a fixture of its own.
 import formatOne from './fixtures/format-1.json';
+// The requests of 0.1.0's browser build. It took two days against its own server, and a third
+// offline. Then it met a later server, on which a mark and a day had been taken back.
+import oldApp from './fixtures/app-0.1.0.json';
 
 const setUp = withStandIn();
 
@@ -64,4 +68,46 @@ test('a store and queue of format 1 open whole, and reach a server', async () =>
     ['Choir', 5],
     ['Drama', 0],
   ]);
+});
+
+test('the app of 0.1.0 delivers its waiting marks, and once updated shows what others show', async () => {
+  const { call, api, a } = await setUp([]);
+  let last: SyncReply | undefined;
+  async function replay(requests: object[]) {
+    for (const request of requests) {
+      const body = { ...request, cursor: last?.cursor ?? null };
+      last = (await api.call<SyncReply>('POST', '/sync', body)).body;
+      expect(last.results.filter(({ status }) => status !== 200)).toEqual([]);
+      // It cannot read "not marked", and would take a decision that was taken back for a mark.
+      expect(JSON.stringify(last.changes)).not.toMatch(/"(from|to)":null|takenBack|others|stamps/);
+    }
+  }
+  await replay(oldApp.sentToOldServer);
+  await a.client.run();
+  const roomId = oldApp.sentToOldServer[0].ops[0].entityId!;
+  const [ana] = a.store.view.in(roomId).participants();
+  await a.actions.clearMark({ roomId, date: '2026-01-05', participantId: ana.id });
+  await a.actions.deleteSession({ roomId, date: '2026-01-12' });
+  await a.client.run();
+  await replay(oldApp.sentToNewServer);
+  // As it would after a restore: everything once more.
+  await replay(oldApp.sentToOldServer);
+
+  const { cursor, generation } = last!;
+  const sync = JSON.stringify({ ...JSON.parse(oldApp.storeAfterwards.sync), cursor, generation });
+  const disk = new MemoryDisk({ ...oldApp.storeAfterwards, sync });
+  const updated = await TestPhone.start(call, { disk });
+  await syncAll(updated, a);
+  for (const phone of [a, updated]) {
+    const room = phone.store.view.in(roomId);
+    const grid = [];
+    for (const session of room.sessionList()) {
+      const { marks } = await phone.day(session);
+      grid.push([session.date, ...room.participants().map(({ id }) => marks.get(id)?.status)]);
+    }
+    expect(grid).toEqual([
+      ['2026-01-19', 'present', 'present', 'absent'],
+      ['2026-01-05', undefined, 'present', 'absent'],
+    ]);
+  }
 });
