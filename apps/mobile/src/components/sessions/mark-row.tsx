@@ -12,6 +12,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/row';
 import { StatusLabel } from '@/components/ui/status-label';
 import { Tap } from '@/components/ui/tap';
+import { useWide } from '@/components/ui/use-wide';
 import { size, space } from '@/constants/theme';
 import { useInRoom } from '@/lib/store/hooks';
 import { useWorkspace } from '@/lib/workspace/hooks';
@@ -42,6 +43,7 @@ export function MarkRow({ roomId, date, participantId, clearable, onToggle }: Pr
   const person = useInRoom(roomId, ({ people }) => people.get(participantId));
   const mark = useInRoom(roomId, ({ days }) => days.get(date)?.marks.get(participantId));
   const belongs = useInRoom(roomId, (room) => room.expectedOn(date).has(participantId));
+  const wide = useWide();
   const name = displayName(person);
   const unmarked = belongs ? 'No mark yet' : 'Not in the room that day';
 
@@ -62,29 +64,35 @@ export function MarkRow({ roomId, date, participantId, clearable, onToggle }: Pr
     </Row>
   );
   if (!clearable) return row;
+  // Over the row, not in it, since one button cannot hold another.
   return (
-    <View style={styles.line}>
-      <View style={styles.row}>{row}</View>
-      {mark ? (
+    <View style={!wide && styles.besideButton}>
+      {row}
+      {mark && (
         <Tap
           aria-label={`Clear mark: ${name}`}
           onPress={() => change('clearMark')}
-          style={styles.clear}
+          style={[styles.clear, wide && styles.beforeStatus]}
         >
           <AppText kind="label" ink="blue" style={styles.clearWords}>
             Clear mark
           </AppText>
         </Tap>
-      ) : (
-        <View style={styles.clear} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row' },
-  row: { flex: 1, marginRight: -space.md },
-  clear: { justifyContent: 'center', marginRight: space.sm, minHeight: size.touch, width: 52 },
+  besideButton: { paddingRight: size.touch + space.xs },
+  clear: {
+    bottom: 0,
+    justifyContent: 'center',
+    position: 'absolute',
+    right: space.sm,
+    top: 0,
+    width: 52,
+  },
+  beforeStatus: { right: 92, width: 88 },
   clearWords: { textAlign: 'center' },
 });

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { DayPicker } from '@/components/ui/day-picker';
 import { Dialog } from '@/components/ui/dialog';
+import { Labelled } from '@/components/ui/labelled';
 import { toastOnSave } from '@/components/ui/toast';
 import { space } from '@/constants/theme';
 import { plural } from '@/lib/plural';
@@ -56,7 +57,9 @@ function ChangeDateDialog({ day, marks, onClose }: DialogProps): ReactElement {
         { label: 'Change date', look: 'solid', disabled: taken || date > today, onPress: move },
       ]}
     >
-      <DayPicker label="New date" value={date} max={today} onChange={setDate} />
+      <Labelled label="New date">
+        <DayPicker label="New date" value={date} max={today} onChange={setDate} />
+      </Labelled>
       {chosen && taken ? (
         <AppText role="alert" ink="red">
           {longDay(date)} already has a session. Choose another day, or delete that one first.
