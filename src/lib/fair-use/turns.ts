@@ -17,7 +17,13 @@ const SHORTEST_REST_MS = 2;
 /** An open scanner calls every 2 s. */
 const STILL_ABOUT_MS = 5000;
 
-type Lane = { turns: ReturnType<typeof pLimit>; calledAt: number };
+/** Each holds all of the account's participants in memory. */
+const LONG_REPLIES_AT_ONCE = 2;
+/** Servers and proxies close a connection that is silent for a minute. */
+const KEEP_ALIVE_MS = 20_000;
+
+type Limit = ReturnType<typeof pLimit>;
+type Lane = { turns: Limit; longReplies: Limit; calledAt: number };
 
 // Next.js may load a module once for each route.
 const shared = globalThis as { qrAttendanceLanes?: Map<string, Lane> };
@@ -25,15 +31,20 @@ const shared = globalThis as { qrAttendanceLanes?: Map<string, Lane> };
 const lanes = (shared.qrAttendanceLanes ??= new Map<string, Lane>());
 
 const isAbout = ({ calledAt }: Lane): boolean => performance.now() - calledAt < STILL_ABOUT_MS;
+const isFree = (limit: Limit): boolean => limit.activeCount + limit.pendingCount === 0;
 
 function laneOf(accountId: string): Lane {
-  const lane = lanes.get(accountId) ?? { turns: pLimit(1), calledAt: 0 };
+  const lane = lanes.get(accountId) ?? {
+    turns: pLimit(1),
+    longReplies: pLimit(LONG_REPLIES_AT_ONCE),
+    calledAt: 0,
+  };
   lane.calledAt = performance.now();
   lanes.delete(accountId);
   lanes.set(accountId, lane);
   for (const [id, old] of lanes) {
     if (isAbout(old)) break;
-    if (old.turns.activeCount + old.turns.pendingCount === 0) lanes.delete(id);
+    if (isFree(old.turns) && isFree(old.longReplies)) lanes.delete(id);
   }
   return lane;
 }
@@ -64,15 +75,21 @@ export function inTurn<Result>(accountId: string, work: () => Promise<Result>): 
   return takeTurn(accountId, () => (performance.now() > deadline ? Promise.reject(BUSY) : work()));
 }
 
-/** Makes each part of a long reply in a turn of its own, so a slow reader holds up nothing. */
+/** Makes each part of a long reply in a turn of its own, so a slow reader holds up no sync. */
 export async function* inTurns(accountId: string, parts: JsonParts): JsonParts {
+  const place = new Promise<() => void>((enter) => {
+    void laneOf(accountId).longReplies(() => new Promise<void>(enter));
+  });
   try {
+    while (!(await Promise.race([place, setTimeout(KEEP_ALIVE_MS, false, { ref: false })])))
+      yield ' ';
     for (;;) {
       const { done, value } = await takeTurn(accountId, () => parts.next());
       if (done) return;
       yield value;
     }
   } finally {
+    void place.then((leave) => leave());
     await parts.return();
   }
 }

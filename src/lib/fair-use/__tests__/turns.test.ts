@@ -4,10 +4,14 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { inTurn, inTurns } from '../turns';
 
-const rests = vi.hoisted((): number[] => []);
+const { rests, longWaits } = vi.hoisted(() => ({
+  rests: [] as number[],
+  longWaits: [] as (() => void)[],
+}));
 vi.mock('node:timers/promises', async (original) => ({
   ...(await original<object>()),
-  setTimeout: async (ms: number) => void rests.push(ms),
+  setTimeout: async (ms: number) =>
+    ms > 1000 ? new Promise<void>((end) => longWaits.push(end)) : void rests.push(ms),
 }));
 
 let now = 0;
@@ -67,4 +71,18 @@ test('a long reply holds no turn between its parts, and ends when its reader lea
   expect((await reply.next()).value).toBe('b');
   await reply.return();
   expect(ended).toBe(true);
+});
+
+test('an account’s third long reply is kept alive until one of the first two ends', async () => {
+  async function* parts(name: string) {
+    yield name;
+  }
+  const [a, b, gone, last] = ['a', 'b', 'gone', 'last'].map((name) => inTurns('ana', parts(name)));
+  await Promise.all([a.next(), b.next()]);
+  const waiting = Promise.all([gone.next(), last.next()]);
+  for (const end of longWaits) end();
+  expect(await waiting).toMatchObject([{ value: ' ' }, { value: ' ' }]);
+  await gone.return();
+  await a.return();
+  expect((await last.next()).value).toBe('last');
 });
