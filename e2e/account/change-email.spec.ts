@@ -61,7 +61,7 @@ test('a mistyped address is noticed and mended, and cards and waiting marks live
   await expect(shown(page, /right\?$/)).toBeHidden();
   await openScanner(page);
   await scan(page, room.people[1]);
-  await expect(counter(page)).toContainText('2/13');
+  await expect(counter(page)).toContainText('present 2 / total 13');
   await expect
     .poll(async () => (await organizer.stored(room)).marks, { timeout: 30_000 })
     .toHaveLength(2);

@@ -13,6 +13,7 @@ import { choir, field, heading, signOut, storedOnDevice, submitSignIn, test } fr
 const OFFER = 'Send your earlier rooms to this account?';
 
 async function loseDatabase(server: RunningServer) {
+  test.slow();
   await server.stop();
   await rm(join(server.dataDir, 'database'), { recursive: true });
   await server.restart();

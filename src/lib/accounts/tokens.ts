@@ -45,7 +45,8 @@ export function issuedToken({ headers }: { headers: Headers }): string {
 }
 
 async function loginIdOf(request: Request): Promise<string> {
-  const token = request.headers.get('authorization') ?? '';
+  // Padding would let one token fill the memory.
+  const token = request.headers.get('authorization')?.replace(/\s+/g, ' ') ?? '';
   const remembered = loginIds.get(token);
   if (remembered) return remembered;
 

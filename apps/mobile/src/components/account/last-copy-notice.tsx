@@ -77,7 +77,7 @@ export function LastCopyNotice(): ReactElement {
         <Notice
           tone="red"
           title="The server has lost this account"
-          detail="This device may hold the only copy. Create the account again with the same address, and send your rooms to it."
+          detail="This device may hold the only copy. Create the account again with the same address, or sign in if you already have, and send your rooms to it."
           onPress={createAgain}
         />
       )}
