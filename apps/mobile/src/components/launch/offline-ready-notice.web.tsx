@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { isCachedForOffline, onCachedForOffline } from '@/lib/offline-cache.web';
 import { useLocal } from '@/lib/store/hooks';
+import { isComplete } from '@/lib/store/sync-record';
 
 const SEEN_KEY = 'qr-attendance/offline-ready-seen';
 
@@ -31,7 +32,7 @@ export function OfflineReadyNotice(): ReactElement | null {
     () => matchMedia('(pointer: coarse)').matches && !localStorage.getItem(SEEN_KEY),
   );
   const cached = useSyncExternalStore(onCachedForOffline, isCachedForOffline);
-  const complete = useLocal(({ record }) => record.lastSyncedAt !== null);
+  const complete = useLocal(({ record }) => isComplete(record));
   if (!wanted || !cached || !complete) return null;
 
   const dismiss = (): void => {
