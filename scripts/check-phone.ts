@@ -1,5 +1,6 @@
 // What can be known of the native projects with no Apple or Google SDK, and no network.
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -72,6 +73,17 @@ async function checkIos(folder: string): Promise<void> {
   assert.match(await read('SplashScreen.storyboard'), /image="SplashScreenLogo"/);
 }
 
+/** Unlinked, the module would be missed silently, and cards would print on both sides. */
+function checkPrintModule(): void {
+  const autolinking = require.resolve('expo/bin/autolinking');
+  const linked = execFileSync(
+    process.execPath,
+    [autolinking, 'resolve', '--platform', 'apple', '--json'],
+    { cwd: APP, encoding: 'utf8' },
+  );
+  assert.match(linked, /SingleSidedPrintModule/);
+}
+
 /** expo-doctor has no offline mode, so it is run with a `fetch` that sends nothing. */
 function runDoctor(): Promise<void> {
   return runTool('expo-doctor', ['--verbose'], {
@@ -94,6 +106,7 @@ runMain(async () => {
   } finally {
     await rm(folder, { recursive: true, force: true });
   }
+  checkPrintModule();
   await runDoctor();
   console.log('The native projects are as expected.');
 });
