@@ -4,9 +4,18 @@ import { readSettings } from '../src/lib/settings';
 import { APP, runMain, runTool } from './lib/tools';
 import { buildTargets, TARGETS } from './targets';
 
-async function untilItAnswers(url: string, signal: AbortSignal): Promise<void> {
-  while (!signal.aborted && !(await fetch(url, { signal }).catch(() => false)))
+/** Next gives up on a reply that it passes on after 30 s, and the first bundle can take longer. */
+async function untilBundled(server: string, signal: AbortSignal): Promise<void> {
+  const read = (path: string): Promise<string> =>
+    fetch(server + path, { signal, headers: { Accept: 'text/html' } }).then(
+      (reply) => reply.text(),
+      () => '',
+    );
+  while (!signal.aborted) {
+    const [, script] = /<script src="([^"]+)"/.exec(await read('/')) ?? [];
+    if (script && (await read(script))) return;
     await setTimeout(200);
+  }
 }
 
 runMain(async () => {
@@ -30,7 +39,7 @@ runMain(async () => {
       .finally(() => ended.abort());
 
   async function runApi(): Promise<void> {
-    await untilItAnswers(`${APP_DEV_SERVER}/status`, ended.signal);
+    await untilBundled(APP_DEV_SERVER, ended.signal);
     if (ended.signal.aborted) return;
     console.log(`\nThe app and the API are both at http://127.0.0.1:${PORT}\n`);
     const flags = ['--hostname', '127.0.0.1', '--port', String(PORT)];

@@ -43,7 +43,13 @@ export interface RunningServer {
 export async function startServer(options: ServerOptions = {}): Promise<RunningServer> {
   const { command: [program, ...args] = [process.execPath, COMMAND, 'start'], cwd } = options;
   const dataDir = options.env?.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'qr-attendance-'));
-  const env = { ...process.env, ...NO_SETTINGS, PORT: '0', ...options.env, DATA_DIR: dataDir };
+  const env: NodeJS.ProcessEnv = {
+    ...process.env,
+    ...NO_SETTINGS,
+    PORT: '0',
+    ...options.env,
+    DATA_DIR: dataDir,
+  };
   let output = '';
 
   async function launch(): Promise<void> {
@@ -73,6 +79,7 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
       );
     });
     env.PORT = new URL(server.url).port;
+    env.HTTPS_PORT = /https:\/\/\S+:(\d+)/.exec(output)?.[1];
   }
 
   const server: RunningServer = {
