@@ -55,7 +55,7 @@ test('a roll call can be taken by keyboard', async ({ page, organizer }) => {
   await tabTo('Take attendance');
   await tabTo('Manual list');
   await tabTo('Ben Okoro', 'Space');
-  await expect(page.getByTestId('counter')).toContainText(/\b1\b.*13/);
+  await expect(page.getByTestId('counter')).toHaveText('present 1 / total 13');
   await tabTo('Finish');
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('Escape');
@@ -195,6 +195,8 @@ test('each page has its title and takes the focus, and the next person takes no 
   await tab('Report').press('Space');
   await expect(page).toHaveTitle('Report · Choir · QR Attendance');
   await expect(tab('Report')).toBeFocused();
+  await link(page, 'Choir').click();
+  await expect(tab('Participants')).toBeFocused();
   await link(page, 'My account').click();
   await expect(title(page, 'My account')).toBeFocused();
 });

@@ -12,7 +12,7 @@ import {
   test,
 } from './support/app';
 import { addHistory } from './support/history';
-import { THIRTEEN } from './support/organizer';
+import { THIRTEEN, type Organizer } from './support/organizer';
 
 test.use({ hasTouch: true, viewport: { width: 360, height: 640 } });
 
@@ -31,23 +31,29 @@ async function tapQuickly(page: Page, first: { x: number; y: number }, second = 
   await page.clock.resume();
 }
 
+async function openManualList(page: Page, organizer: Organizer) {
+  const room = await organizer.addRoom();
+  await organizer.signIn(page);
+  await openScanner(page);
+  await button(page, 'Manual list').click();
+  return room;
+}
+
 test.beforeEach(({ page }) => page.clock.install());
 
 test('a double tap on a row is one tick, and quick taps on neighbours are two', async ({
   page,
   organizer,
 }) => {
-  const room = await organizer.addRoom();
-  await organizer.signIn(page);
-  await openScanner(page);
-  await button(page, 'Manual list').click();
+  const room = await openManualList(page, organizer);
   await tapQuickly(page, await centre(markRow(page, 'Ana Lima')));
-  await expect(counter(page)).toContainText(/\b1\b.*13/);
+  await expect(counter(page)).toHaveText('present 1 / total 13');
 
-  await centre(markRow(page, 'Chloé Dubois'));
+  await page.clock.runFor(9000);
+  await centre(markRow(page, 'Ben Okoro'));
   const { x, y } = (await markRow(page, 'Chloé Dubois').boundingBox())!;
   await tapQuickly(page, { x: x + 90, y: y - 10 }, { x: x + 90, y: y + 10 }, 60);
-  await expect(counter(page)).toContainText(/\b3\b.*13/);
+  await expect(counter(page)).toHaveText('present 3 / total 13');
   await expectSynced(page);
   const { marks, corrections } = await organizer.stored(room);
   expect(marks.map(({ status }) => status)).toEqual(['present', 'present', 'present']);
@@ -59,10 +65,7 @@ for (const answer of ['Cancel', 'Finish']) {
     page,
     organizer,
   }) => {
-    const room = await organizer.addRoom();
-    await organizer.signIn(page);
-    await openScanner(page);
-    await button(page, 'Manual list').click();
+    const room = await openManualList(page, organizer);
     await markRow(page, 'Ana Lima').click();
     await button(page, 'Finish').click();
     const choice = page.getByRole('dialog').getByRole('button', { name: answer, exact: true });
@@ -99,10 +102,7 @@ test('a tap on a toast reaches no row, and a toast leaves the next row free', as
   page,
   organizer,
 }) => {
-  await organizer.addRoom();
-  await organizer.signIn(page);
-  await openScanner(page);
-  await button(page, 'Manual list').click();
+  await openManualList(page, organizer);
   await markRow(page, 'Ana Lima').click();
   const toast = page.getByRole('status').filter({ hasText: 'Ana Lima' });
   await tapQuickly(page, await centre(toast.getByText('Ana Lima')));
@@ -110,6 +110,7 @@ test('a tap on a toast reaches no row, and a toast leaves the next row free', as
 
   await page.clock.runFor(9000);
   await expect(toast).toBeHidden();
+  await markRow(page, 'Ana Lima').evaluate((row) => row.scrollIntoView({ block: 'end' }));
 
   // The last two rows that fit on the screen.
   const foot = (await button(page, 'Finish').boundingBox())!.y - 13;

@@ -21,9 +21,12 @@ type EntryProps = {
 };
 
 function Entry({ label, icon: Icon, href, current }: EntryProps): ReactElement {
-  const here = usePathname() === href;
+  const path = usePathname();
+  const here = path === href;
   function open(discarding: boolean): void {
-    if (href === '/' || current) router.dismissTo(href);
+    // Another tab of the same room lies beside its first, and any other screen above it.
+    if (current && /\/(sessions|report)$/.test(path)) router.navigate(href);
+    else if (href === '/' || current) router.dismissTo(href);
     else if (discarding) router.replace(href);
     else router.push(href);
   }

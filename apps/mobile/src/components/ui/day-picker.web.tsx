@@ -2,7 +2,7 @@ import { dayField, longDay } from '@qr-attendance/rules';
 import { useState, type ComponentProps, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, corner, inputSurface, space } from '@/constants/theme';
+import { color, corner, inputSurface, space, tint } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { DayFace, type DayChipProps, type DayPickerProps } from './day-face';
@@ -56,7 +56,7 @@ export function DayChip(props: DayChipProps): ReactElement {
           style={unseen}
         />
       </View>
-      {refusal}
+      {refusal && <View style={styles.bubble}>{refusal}</View>}
     </View>
   );
 }
@@ -91,6 +91,16 @@ const unseen: CSSProperties = {
 };
 
 const styles = StyleSheet.create({
-  chip: { alignItems: 'flex-start', gap: space.xs },
+  chip: { alignItems: 'flex-start' },
+  // Above the chip and out of the flow, so that nothing moves and nothing later lies over it.
+  bubble: {
+    backgroundColor: tint.red.wash,
+    borderRadius: corner.label,
+    bottom: '100%',
+    padding: space.xs,
+    pointerEvents: 'none',
+    position: 'absolute',
+    width: '100%',
+  },
   ring: { borderRadius: corner.round, boxShadow: `0 0 0 2px ${color.text}` },
 });

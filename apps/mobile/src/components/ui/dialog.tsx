@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space } from '@/constants/theme';
 
 import { AppText, Heading } from './app-text';
-import { useBackGuard } from './browser-guards';
+import { useBackGuard } from './browser-manners';
 import { Button, type ButtonProps } from './button';
 import { Panel } from './panel';
 

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Controller, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -29,6 +29,11 @@ export function InputField<Input extends FieldValues, Output>({
   ...props
 }: Props<Input, Output>): ReactElement {
   const [revealed, setRevealed] = useState(false);
+  const input = useRef<TextInput>(null);
+  function toggleRevealed(): void {
+    setRevealed(!revealed);
+    input.current?.focus();
+  }
   return (
     <Controller
       control={control}
@@ -38,7 +43,10 @@ export function InputField<Input extends FieldValues, Output>({
           <View style={styles.box}>
             <TextInput
               secureTextEntry={secureTextEntry && !revealed}
-              ref={field.ref}
+              ref={(node) => {
+                input.current = node;
+                field.ref(node);
+              }}
               aria-label={label}
               aria-invalid={Boolean(error)}
               placeholderTextColor={color.quietText}
@@ -58,7 +66,7 @@ export function InputField<Input extends FieldValues, Output>({
               <IconButton
                 label={revealed ? 'Hide password' : 'Show password'}
                 icon={revealed ? EyeOff : Eye}
-                onPress={() => setRevealed(!revealed)}
+                onPress={toggleRevealed}
                 style={styles.eye}
               />
             )}

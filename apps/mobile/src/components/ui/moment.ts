@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 /** Longer than a double tap, and shorter than it takes to see something new and reach for it. */
 export const MOMENT_MS = 400;
@@ -25,4 +26,15 @@ export function useMomentAgo<Value>(value: Value): Value {
     return () => waiting.forEach(clearTimeout);
   }, []);
   return earlier;
+}
+
+/** An `onLayout` for a view, and whether its height has changed within the last moment. */
+export function useResizing(): [(event: LayoutChangeEvent) => void, boolean] {
+  const [height, setHeight] = useState(0);
+  const earlier = useMomentAgo(height);
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that lies under another has no height.
+    if (layout.height > 0) setHeight(Math.round(layout.height));
+  }
+  return [measure, earlier > 0 && earlier !== height];
 }

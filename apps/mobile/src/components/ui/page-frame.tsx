@@ -11,9 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, size, space } from '@/constants/theme';
 
+import { usePageFocus } from './browser-manners';
 import type { HeadingProps } from './page-heading';
 import { ToastDock } from './toast';
-import { usePageFocus } from './use-page-focus';
 import { useWide } from './use-wide';
 
 export type PageProps = HeadingProps & {

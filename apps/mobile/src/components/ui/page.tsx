@@ -1,9 +1,9 @@
-import { Children, useState, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { color, corner, space } from '@/constants/theme';
 
-import { useMomentAgo } from './moment';
+import { useMomentAgo, useResizing } from './moment';
 import { PageFrame, useScrolling, type PageProps } from './page-frame';
 import { PageHeading } from './page-heading';
 import { ColumnHeadings, type Columns } from './row';
@@ -55,18 +55,18 @@ export function ListPage<Item>({
   const scrolling = useScrolling(page);
   const headed = useWide() && columns && items.length > 0;
   const hasChildren = Children.toArray(page.children).length > 0;
-  const [rowsTop, setRowsTop] = useState(0);
-  const earlierTop = useMomentAgo(rowsTop);
+  const [measurePinned, pinnedResized] = useResizing();
+  const [measureHeader, headerResized] = useResizing();
   const earlierItems = useMomentAgo(items);
   /** A row that has just taken another's place is not what a finger was aimed at. */
   function hasJustMoved(item: Item, index: number): boolean {
-    if (earlierTop > 0 && earlierTop !== rowsTop) return true;
+    if (pinnedResized || headerResized) return true;
     return index < earlierItems.length && keyOf(earlierItems[index], index) !== keyOf(item, index);
   }
   return (
     <PageFrame {...page}>
       {pinned ? (
-        <View style={[scrolling.contentContainerStyle, styles.pinned]}>
+        <View style={[scrolling.contentContainerStyle, styles.pinned]} onLayout={measurePinned}>
           <PageHeading {...page} oneLine />
           {pinned}
         </View>
@@ -91,10 +91,7 @@ export function ListPage<Item>({
                   ? [styles.tight, hasChildren && styles.justAboveRows]
                   : [styles.stack, styles.aboveRows]
               }
-              // A screen that lies under another has no height.
-              onLayout={({ nativeEvent: { layout } }) =>
-                layout.height > 0 && setRowsTop(Math.round(layout.height))
-              }
+              onLayout={measureHeader}
             >
               {!pinned && <PageHeading {...page} />}
               {page.children}

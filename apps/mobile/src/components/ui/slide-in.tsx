@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import type { SlideInProps } from './slide-in-props';
+export type SlideInProps = { distance: number; duration: number; children: ReactNode };
 
 /** Slides its content into place as it mounts. */
 export function SlideIn({ distance, duration, children }: SlideInProps): ReactElement {

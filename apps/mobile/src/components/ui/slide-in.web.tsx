@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 
-import type { SlideInProps } from './slide-in-props';
+import type { SlideInProps } from './slide-in';
 
 /** The browser's own animation: Reanimated would be a fifth of the script. */
 export function SlideIn({ distance, duration, children }: SlideInProps): ReactElement {

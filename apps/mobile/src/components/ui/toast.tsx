@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
 
@@ -27,7 +27,7 @@ const useToast = create<{ toast: Toast | null; lift: number | null }>(() => ({
 }));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-export function hideToast(): void {
+function hideToast(): void {
   clearTimeout(timer);
   useToast.setState({ toast: null });
   // The strip outlasts its toast, to take a tap that was already on its way.
@@ -39,9 +39,8 @@ function hideLater({ tone, action }: Toast): void {
   timer = setTimeout(hideToast, action || tone === 'red' ? 8000 : 3500);
 }
 
-export function showToast(title: string, options: ToastOptions | Tint = {}, detail?: string): void {
-  const given = typeof options === 'string' ? { tone: options, detail } : options;
-  const toast = { ...given, title, tone: given.tone ?? 'green' };
+export function showToast(title: string, options: ToastOptions = {}): void {
+  const toast = { ...options, title, tone: options.tone ?? 'green' };
   // An open strip stays where it is: moving it would uncover rows and cover others.
   useToast.setState(({ lift }) => ({ toast, lift: lift === 0 ? 0 : liftOverTickedRow() }));
   hideLater(toast);
@@ -94,6 +93,10 @@ function ToastCard({ toast, settled }: { toast: Toast; settled: boolean }): Reac
 export function ToastDock({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const focused = useIsFocused();
   const toast = useToast((state) => (focused ? state.toast : null));
+  // A lift is for the page that it was measured on.
+  useEffect(() => {
+    if (focused) useToast.setState((state) => ({ lift: state.lift && 0 }));
+  }, [focused]);
   const earlier = useMomentAgo(toast);
   const lift = useToast((state) => (focused ? state.lift : null));
   return (

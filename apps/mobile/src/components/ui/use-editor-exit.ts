@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useBackGuard, useUnloadGuard } from './browser-guards';
+import { useBackGuard, useUnloadGuard } from './browser-manners';
 import { askToConfirm } from './confirm';
 
 type Exit = (leave: () => void) => void;

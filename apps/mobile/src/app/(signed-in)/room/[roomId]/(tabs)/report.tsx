@@ -46,6 +46,7 @@ export default function ReportTab(): ReactElement {
       <ReportControls period={period} onChange={setPeriod}>
         <PdfButton
           label="Export PDF"
+          small
           look="soft"
           icon={FileDown}
           build={
