@@ -12,7 +12,9 @@ test('check 1: a free account stops at two rooms, in the app and on the server',
     await button(page, 'New room').click();
     await page.getByLabel('Name').fill(name);
     await button(page, 'Save').click();
-    await expect(page.getByRole('button', { name })).toContainText('0 participants');
+    await expect(page.getByRole('button', { name: new RegExp(`^${name}`) })).toContainText(
+      '0 participants',
+    );
   }
   await expect(button(page, 'New room')).toBeDisabled();
   await expect(shown(page, 'Free plan: 2 rooms')).toBeVisible();

@@ -1,17 +1,25 @@
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { IncompletePanel } from '@/components/sync/incomplete';
+import { SyncNotices } from '@/components/sync/sync-notices';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { MessagePanel } from '@/components/ui/panel';
 
 import { useComplete } from './when-complete';
 
-export function MissingPage({ what }: { what: string }): ReactElement {
+export function MissingPage({
+  what,
+  children,
+}: {
+  what: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <Page narrow title="Not found">
+      {children}
       <MessagePanel
         icon={SearchX}
         title={`This ${what} is not here`}
@@ -23,11 +31,17 @@ export function MissingPage({ what }: { what: string }): ReactElement {
   );
 }
 
-/** For a room or a person, which a link can name before the first sync has brought it. */
+/** For a room, session or person, which another device may have deleted or a sync may yet bring. */
 export function MissingRowPage({ what }: { what: string }): ReactElement {
-  if (useComplete()) return <MissingPage what={what} />;
+  if (useComplete())
+    return (
+      <MissingPage what={what}>
+        <SyncNotices />
+      </MissingPage>
+    );
   return (
     <Page narrow title={`Opening the ${what}`} backTo="/">
+      <SyncNotices />
       <IncompletePanel />
     </Page>
   );
