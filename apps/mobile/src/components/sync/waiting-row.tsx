@@ -12,6 +12,7 @@ import { space } from '@/constants/theme';
 import { plural } from '@/lib/plural';
 import { useLocal } from '@/lib/store/hooks';
 import type { PendingOp } from '@/lib/store/queue';
+import { useSyncActivity } from '@/lib/sync/hooks';
 import { describeChange, problemOf, waitingItems, type WaitingItem } from '@/lib/sync/queue-status';
 import { opsDiscardedWith } from '@/lib/sync/refusals';
 import { useWorkspace } from '@/lib/workspace/hooks';
@@ -47,7 +48,8 @@ export function WaitingRow({ item: { lead, oldest } }: { item: WaitingItem }): R
   const asked = useLocal(
     ({ alerts }) => isRoomDeletion(lead.change) && alerts.some((alert) => alert.roomId === roomId),
   );
-  const waiting = asked ? 'Waits for your answer' : 'Waiting';
+  const signedIn = useSyncActivity((activity) => activity.signedIn);
+  const waiting = asked ? 'Answer above' : signedIn ? 'Waiting' : 'Sign in to send';
   return (
     <View role="group" aria-label={what} style={styles.row}>
       <View style={styles.line}>

@@ -46,10 +46,9 @@ export class AccountView {
     return this.in(roomId).days.get(date);
   }
 
-  /** The sessions that are not finished. Only their marks tell whether such a day exists. */
-  unfinishedDays(): SessionKey[] {
-    return [...this.contents.values()].flatMap(({ sessionRows }) =>
-      [...sessionRows.values()].filter(({ status }) => status === 'open'),
+  daysInDoubt(): SessionKey[] {
+    return [...this.contents].flatMap(([roomId, { datesInDoubt }]) =>
+      [...datesInDoubt].map((date) => ({ roomId, date })),
     );
   }
 

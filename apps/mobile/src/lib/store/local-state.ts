@@ -28,7 +28,7 @@ export function daysNotLoaded(view: AccountView, days: SessionKey[]): SessionKey
 
 /** The days that are always in memory, since what shows outside them depends on their marks. */
 export function daysAlwaysLoaded({ view, alerts }: LocalState): SessionKey[] {
-  return [...view.unfinishedDays(), ...daysOfAlerts(alerts)];
+  return [...view.daysInDoubt(), ...daysOfAlerts(alerts)];
 }
 
 export function addDays({ view, queue }: LocalState, days: SessionKey[], rows: Change[]): void {

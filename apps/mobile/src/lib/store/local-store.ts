@@ -17,7 +17,13 @@ import { PageWatch } from './page-watch';
 import { QUEUE_PREFIX, type OpRewrite, type PendingOp, type Queue } from './queue';
 import { ServerRows } from './server-rows';
 import type { DeviceStorage, StorageAccess } from './storage-contract';
-import { readSyncRecord, SYNC_RECORD_KEY, updateSyncRecord, type SyncRecord } from './sync-record';
+import {
+  readSyncRecord,
+  SYNC_RECORD_KEY,
+  updateSyncRecord,
+  writeSyncRecord,
+  type SyncRecord,
+} from './sync-record';
 
 export type Device = { storage: DeviceStorage; clock(): number; newId(): string };
 
@@ -115,10 +121,12 @@ export class LocalStore {
       const unlessRoomIsGone = withoutDeletedRooms(pulled.concat(own));
       const watch = new PageWatch(this.view, this.queue, this.record.lastSyncedAt !== null);
       const outcome = await this.withServerRows(async (stored, access) => {
-        if ((await readSyncRecord(access)).cursor !== pulledFrom) return null;
+        const before = await readSyncRecord(access);
+        if (before.cursor !== pulledFrom) return null;
         const wentBack = await stored.storePage(pulled, own, watch);
         // Damage found on the way has reset the cursor, and it must stay so.
-        const record = await updateSyncRecord(access, () => (stored.damaged ? {} : progress));
+        const record = { ...before, ...progress };
+        if (!stored.damaged) await writeSyncRecord(access, record);
         const rewritten = await this.queue.rewrite(access, (op) =>
           done.has(op.id) ? null : unlessRoomIsGone(op),
         );

@@ -31,6 +31,8 @@ export class RoomView {
   readonly sessionRows = new Map<string, Session>();
   /** By date: only the days that have been loaded. */
   readonly days = new Map<string, DayView>();
+  /** The dates of open sessions that are not loaded. Only its marks tell whether such a day exists. */
+  readonly datesInDoubt = new Set<string>();
   private readonly idsByToken = new Map<string, string>();
   private readonly belonging = new Map<string, Belonging>();
   private removedCount = 0;
@@ -72,12 +74,16 @@ export class RoomView {
     const session = mergeIfNew(this.sessionRows.get(incoming.date), incoming, mergeSession);
     if (!session) return;
     this.sessionRows.set(session.date, session);
+    if (session.status === 'open' && !this.days.has(session.date))
+      this.datesInDoubt.add(session.date);
+    else this.datesInDoubt.delete(session.date);
     this.reviewSession(session.date);
   }
 
   /** From here on, the day's marks and corrections are kept rather than passed over. */
   startDay(date: string): void {
     this.days.set(date, new DayView(this.people));
+    this.datesInDoubt.delete(date);
   }
 
   addMark(mark: Mark): void {

@@ -43,12 +43,14 @@ export async function readSyncRecord(access: StorageAccess): Promise<SyncRecord>
   return readStored(syncRecord, value) ?? NEVER_SYNCED;
 }
 
+export function writeSyncRecord(access: StorageAccess, record: SyncRecord): Promise<void> {
+  return access.setMany([[SYNC_RECORD_KEY, JSON.stringify(record)]]);
+}
+
 export async function updateSyncRecord(
   access: StorageAccess,
   update: (record: SyncRecord) => Partial<SyncRecord>,
-): Promise<SyncRecord> {
+): Promise<void> {
   const stored = await readSyncRecord(access);
-  const record = { ...stored, ...update(stored) };
-  await access.setMany([[SYNC_RECORD_KEY, JSON.stringify(record)]]);
-  return record;
+  await writeSyncRecord(access, { ...stored, ...update(stored) });
 }
