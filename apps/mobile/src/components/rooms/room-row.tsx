@@ -4,7 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -27,13 +26,9 @@ function TodayLabel({ roomId, today }: { roomId: string; today: string }): React
 }
 
 function LeftOpen({ roomId, today }: { roomId: string; today: string }): ReactElement | null {
-  const dates = useInRoom(
-    roomId,
-    useShallow((room) =>
-      room
-        .sessionList()
-        .flatMap(({ date, status }) => (status === 'open' && date !== today ? date : [])),
-    ),
+  const sessions = useInRoom(roomId, (room) => room.sessionList());
+  const dates = sessions.flatMap(({ date, status }) =>
+    status === 'open' && date !== today ? date : [],
   );
   if (dates.length === 0) return null;
   const others = dates.length > 1 ? ` and ${dates.length - 1} more` : '';

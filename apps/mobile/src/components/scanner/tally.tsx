@@ -11,7 +11,7 @@ import { useToday } from '@/lib/use-today';
 function Counter(day: SessionKey): ReactElement {
   const { loaded, present, total } = useDayCounts(day);
   return (
-    <AppText kind="strong" ink="grey" testID="counter">
+    <AppText kind="label" ink="grey" testID="counter">
       {'present '}
       <AppText kind="counter">{loaded ? present : '…'}</AppText>
       {loaded && ` / total ${total}`}

@@ -57,7 +57,7 @@ export function WalkInPanel({ day, query, onAdded }: Props): ReactElement {
 
   const explanation = inactive
     ? `${inactive.name} is inactive. Reactivate them under Participants, or add someone new.`
-    : 'Nobody in this room matches.';
+    : 'Nobody matches on this device.';
   return (
     <Panel>
       {form && (

@@ -13,7 +13,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/ui/app-text';
 import { askToConfirm } from '@/components/ui/confirm';
 import { showToast, toastOnSave } from '@/components/ui/toast';
+import type { LocalState } from '@/lib/store/local-state';
 import type { RoomView } from '@/lib/store/room-view';
+import { isComplete } from '@/lib/store/sync-record';
 import type { Workspace } from '@/lib/workspace/workspace';
 
 const NAMED = 60;
@@ -28,19 +30,22 @@ function namesOf(room: RoomView, people: Participant[]): string {
   return names.join(', ') + (people.length > NAMED ? ` and ${people.length - NAMED} more` : '');
 }
 
-function warningFor(room: RoomView, date: string): string {
+function warningFor({ view, record }: LocalState, { roomId, date }: SessionKey): string {
+  const room = view.in(roomId);
+  if (!isComplete(record)) return 'This device has not loaded everyone and every mark yet.';
   if (room.days.get(date)?.presentCount) return '';
   return room.participantCount === 0
     ? 'This room has no participants yet.'
     : 'Nobody has been marked present.';
 }
 
-function outlookOf(room: RoomView, date: string): Outlook | null {
+function outlookOf(state: LocalState, day: SessionKey): Outlook | null {
+  const room = state.view.in(day.roomId);
   // Another device may delete the room under the dialog.
-  if (!room.days.has(date)) return null;
-  const { absent, leftOut } = planFinish(room.rollCall(date), today());
+  if (!room.days.has(day.date)) return null;
+  const { absent, leftOut } = planFinish(room.rollCall(day.date), today());
   return {
-    warning: warningFor(room, date),
+    warning: warningFor(state, day),
     absent: `${absent.length || 'Nobody'} will be marked absent`,
     absentNames: namesOf(room, absent),
     leftOut: `${leftOut.length} left out: this day will not count for them`,
@@ -64,7 +69,7 @@ function FinishOutlook({
 }: Pick<Workspace, 'store'> & { day: SessionKey }): ReactElement | null {
   const outlook = useStore(
     store.state,
-    useShallow(({ view }) => outlookOf(view.in(day.roomId), day.date)),
+    useShallow((state) => outlookOf(state, day)),
   );
   if (!outlook) return null;
   const { warning, absent, absentNames, leftOut, leftOutNames } = outlook;
@@ -90,7 +95,7 @@ export async function confirmFinish(
   { store, actions }: Workspace,
   day: SessionKey,
 ): Promise<boolean> {
-  const doubtful = warningFor(store.view.in(day.roomId), day.date) !== '';
+  const doubtful = warningFor(store.state.getState(), day) !== '';
   const agreed = await askToConfirm({
     title: `Finish ${longDay(day.date)}?`,
     content: <FinishOutlook store={store} day={day} />,

@@ -12,13 +12,18 @@ export type FrameListeners = {
   onDecoderFailure: () => void;
 };
 
-function grabShownPart(video: HTMLVideoElement): Promise<ImageBitmap | null> {
+/** Drawn straight from the video: by way of an ImageBitmap it takes twice as long. */
+function grabShownPart(video: HTMLVideoElement, pen: CanvasRenderingContext2D): ImageData | null {
   const { x, y, width, height } = shownPart(
     { width: video.videoWidth, height: video.videoHeight },
     { width: video.clientWidth, height: video.clientHeight },
   );
-  // There is no frame to take while the camera starts or turns.
-  return createImageBitmap(video, x, y, width, height).catch(() => null);
+  // There is nothing to take while the camera starts or turns, or the panel is hidden.
+  if (!(width > 0 && height > 0)) return null;
+  const { canvas } = pen;
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+  pen.drawImage(video, -x, -y);
+  return pen.getImageData(0, 0, width, height);
 }
 
 /**
@@ -27,6 +32,7 @@ function grabShownPart(video: HTMLVideoElement): Promise<ImageBitmap | null> {
  */
 export function readFrames(video: HTMLVideoElement, listeners: FrameListeners): () => void {
   const worker = new Worker(new URL('./decoder.worker', window.location.href));
+  const pen = document.createElement('canvas').getContext('2d', { willReadFrequently: true })!;
   let reading = true;
   let withoutFrameMs = 0;
 
@@ -34,11 +40,12 @@ export function readFrames(video: HTMLVideoElement, listeners: FrameListeners): 
     new Promise((resolve) => video.requestVideoFrameCallback(resolve));
 
   async function decode(): Promise<string[] | null> {
-    const frame = await grabShownPart(video);
+    const frame = grabShownPart(video, pen);
     if (!frame) return [];
+    const { data, width, height } = frame;
     return new Promise((resolve) => {
-      worker.onmessage = ({ data }: MessageEvent<string[] | null>) => resolve(data);
-      worker.postMessage(frame, [frame]);
+      worker.onmessage = (reply: MessageEvent<string[] | null>) => resolve(reply.data);
+      worker.postMessage({ data, width, height }, [data.buffer]);
     });
   }
 
