@@ -1,13 +1,20 @@
 import { dayField, longDay } from '@qr-attendance/rules';
-import { useState, type ComponentProps, type CSSProperties, type ReactElement } from 'react';
+import {
+  useEffect,
+  useState,
+  type ComponentProps,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, corner, inputSurface, space, tint } from '@/constants/theme';
+import { color, corner, inputSurface } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { DayFace, type DayChipProps, type DayPickerProps } from './day-face';
+import { showToast } from './toast';
 
-type DayInput = { input: ComponentProps<'input'>; refusal: ReactElement | null };
+type DayInput = { input: ComponentProps<'input'>; fault: string | null };
 
 /** A date passes through empty and impossible values while it is typed. Only a good one goes on. */
 function useDayInput({ label, value, onChange, min, max }: DayPickerProps): DayInput {
@@ -33,40 +40,41 @@ function useDayInput({ label, value, onChange, min, max }: DayPickerProps): DayI
       },
       onBlur: () => setDraft(null),
     },
-    refusal: fault ? (
-      <AppText kind="caption" ink="red" role="alert">
-        {fault}
-      </AppText>
-    ) : null,
+    fault,
   };
 }
 
 /** The browser's own field lies unseen over the words, which are always those of `value`. */
 export function DayChip(props: DayChipProps): ReactElement {
-  const { input, refusal } = useDayInput(props);
+  const { input, fault } = useDayInput(props);
+  // A line under the chip would move the screen.
+  useEffect(() => {
+    if (fault) showToast(fault, { tone: 'amber' });
+  }, [fault]);
   const [ringed, setRinged] = useState(false);
   return (
-    <View style={styles.chip}>
-      <View style={ringed && styles.ring} onBlur={() => setRinged(false)}>
-        <DayFace {...props} />
-        <input
-          {...input}
-          onClick={({ currentTarget }) => currentTarget.showPicker()}
-          onKeyUp={() => setRinged(true)}
-          style={unseen}
-        />
-      </View>
-      {refusal && <View style={styles.bubble}>{refusal}</View>}
+    <View style={[styles.chip, ringed && styles.ring]} onBlur={() => setRinged(false)}>
+      <DayFace {...props} />
+      <input
+        {...input}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onKeyUp={() => setRinged(true)}
+        style={unseen}
+      />
     </View>
   );
 }
 
 export function DayPicker(props: DayPickerProps): ReactElement {
-  const { input, refusal } = useDayInput(props);
+  const { input, fault } = useDayInput(props);
   return (
     <>
       <input {...input} style={field} />
-      {refusal}
+      {fault ? (
+        <AppText kind="caption" ink="red" role="alert">
+          {fault}
+        </AppText>
+      ) : null}
     </>
   );
 }
@@ -91,16 +99,6 @@ const unseen: CSSProperties = {
 };
 
 const styles = StyleSheet.create({
-  chip: { alignItems: 'flex-start' },
-  // Above the chip and out of the flow, so that nothing moves and nothing later lies over it.
-  bubble: {
-    backgroundColor: tint.red.wash,
-    borderRadius: corner.label,
-    bottom: '100%',
-    padding: space.xs,
-    pointerEvents: 'none',
-    position: 'absolute',
-    width: '100%',
-  },
-  ring: { borderRadius: corner.round, boxShadow: `0 0 0 2px ${color.text}` },
+  chip: { borderRadius: corner.round },
+  ring: { boxShadow: `0 0 0 2px ${color.text}` },
 });
