@@ -56,6 +56,7 @@ export function MarkRow({ roomId, date, participantId, clearable, onToggle }: Pr
     <Row
       title={name}
       caption={[person?.externalId, mark ? howAndWhen(mark) : unmarked].filter(Boolean).join(' · ')}
+      captionLines={clearable ? 2 : 1}
       role="checkbox"
       aria-checked={mark?.status === 'present'}
       onPress={() => change('toggle')}

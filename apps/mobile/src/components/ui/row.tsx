@@ -11,6 +11,8 @@ import { useWide } from './use-wide';
 type Props = Partial<Omit<TapProps, 'children' | 'style'>> & {
   title: string;
   caption?: string | null;
+  /** For a caption that changes under a finger: the row keeps the height of this many lines. */
+  captionLines?: 1 | 2;
   /** In place of the title's initial. */
   icon?: LucideIcon;
   /** At the right: a status label, a chevron or, in a row without `onPress`, a button. */
@@ -21,13 +23,14 @@ type Props = Partial<Omit<TapProps, 'children' | 'style'>> & {
 export function Row({
   title,
   caption,
+  captionLines,
   icon: Icon,
   children,
   onPress,
   ...props
 }: Props): ReactElement {
   const wide = useWide();
-  const style = [styles.row, wide && styles.tableRow];
+  const style = [styles.row, captionLines === 2 && styles.tall, wide && styles.tableRow];
   const content = (
     <>
       <View aria-hidden style={[styles.initial, wide && styles.tableInitial]}>
@@ -48,7 +51,12 @@ export function Row({
           {title}
         </AppText>
         {caption ? (
-          <AppText kind="caption" ink="grey" style={[styles.leftAligned, wide && styles.column]}>
+          <AppText
+            kind="caption"
+            ink="grey"
+            numberOfLines={captionLines}
+            style={[styles.leftAligned, wide && styles.column]}
+          >
             {caption}
           </AppText>
         ) : null}
@@ -98,6 +106,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  tall: { minHeight: 74 },
   tableRow: { minHeight: size.touch, paddingVertical: 0 },
   initial: {
     alignItems: 'center',

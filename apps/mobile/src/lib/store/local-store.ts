@@ -95,8 +95,10 @@ export class LocalStore {
       if (changes.length === 0) return;
       const waiting = { createdAt: stampAfter(this.now()), triesBefore: this.record.failedTries };
       const ops = changes.map((change) => ({ id: this.device.newId(), change, ...waiting }));
-      const append = (access: StorageAccess) => this.queue.append(access, ops);
-      this.queue.apply(await this.device.storage.exclusive(append, { flush: true }));
+      const { storage } = this.device;
+      this.queue.apply(
+        await storage.exclusive((access) => this.queue.append(access, ops), { flush: true }),
+      );
       for (const change of changes) this.view.add(change);
       this.publish();
       this.onSyncNeeded();

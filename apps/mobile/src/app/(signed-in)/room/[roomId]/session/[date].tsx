@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useRoom } from '@/components/rooms/room-context';
 import { SessionDetail } from '@/components/sessions/session-detail';
-import { MissingPage } from '@/components/shell/missing-page';
+import { MissingRowPage } from '@/components/shell/missing-page';
 import { useInRoom } from '@/lib/store/hooks';
 
 export default function SessionScreen(): ReactElement {
@@ -12,6 +12,6 @@ export default function SessionScreen(): ReactElement {
   return session ? (
     <SessionDetail key={date} session={session} summary={Boolean(summary)} />
   ) : (
-    <MissingPage what="session" />
+    <MissingRowPage what="session" />
   );
 }
