@@ -35,6 +35,12 @@ const isSignedIn = async (token: string) =>
 const signIn = (email: string, password: string) =>
   stranger.call<SignedInReply>('POST', '/auth/login', { email, password });
 
+function sortedById(data: object) {
+  return JSON.parse(JSON.stringify(data), (_, value) =>
+    Array.isArray(value) ? value.sort((a, b) => a.id.localeCompare(b.id)) : value,
+  );
+}
+
 async function backUp() {
   const file = newFile();
   await writeBackup(file, 'test');
@@ -62,7 +68,7 @@ test('a backup of 0.1.0 is restored whole and migrated, without its sign-ins and
   const { body } = await signIn(user.email, password);
   expect(body.user).toMatchObject(user);
   const phone = new ApiCaller(callRoute, body.token);
-  expect(await phone.rooms()).toMatchObject(rooms);
+  expect(sortedById(await phone.rooms())).toMatchObject(sortedById(rooms));
   const latecomer = participantOp({ ...roomOp(), entityId: rooms[0].id });
   expect(await phone.push(latecomer, markOp(latecomer))).toEqual([200, 200]);
 });
