@@ -1,12 +1,11 @@
 import type { ChangePasswordForm, User } from '@qr-attendance/rules';
-import { hashPassword } from 'better-auth/crypto';
 
 import { eraseMailOf } from '@/lib/mail/outbox';
 
 import { forgetAttempts } from './attempts';
 import { withAuth } from './better-auth';
 import { forgetCodes } from './codes';
-import { withPassword, wrongPassword } from './password-check';
+import { hashToStore, withPassword, wrongPassword } from './password-check';
 import { bearerHeaders, issuedToken, throwAsSignedOut } from './tokens';
 
 /** Ends every login of the account and any change of address, and gives the caller a new token. */
@@ -15,7 +14,7 @@ export async function changePassword(
   { id, email }: User,
   form: ChangePasswordForm,
 ): Promise<string> {
-  const newHash = await hashPassword(form.newPassword);
+  const newHash = await hashToStore(form.newPassword);
   const credentials = { email, password: form.currentPassword };
 
   return withPassword(credentials, wrongPassword(), async (tx, provenHash) => {

@@ -1,4 +1,5 @@
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
+import pLimit from 'p-limit';
 
 import { database, type Transaction } from '@/lib/database';
 import { ApiError } from '@/lib/http';
@@ -9,6 +10,14 @@ import { MINUTE } from './durations';
 import { authAddress } from './users';
 
 export const wrongPasswords: Limit = { kind: 'wrong-password', max: 10, period: 15 * MINUTE };
+
+// Node has four worker threads. With all of them hashing, a transaction in which Better Auth signs a
+// token would wait behind every queued password, and keep the database from everybody.
+const hashing = pLimit(2);
+
+export function hashToStore(password: string): Promise<string> {
+  return hashing(() => hashPassword(password));
+}
 
 export function wrongPassword(): ApiError {
   return new ApiError(403, 'wrong_password', 'Wrong password');
@@ -27,9 +36,9 @@ async function triesLeft(attempts: Attempts): Promise<number> {
 
 async function matchingHash(email: string, password: string): Promise<string | undefined> {
   const hash = await storedHash(database(), email);
-  if (hash) return (await verifyPassword({ hash, password })) ? hash : undefined;
+  if (hash) return (await hashing(() => verifyPassword({ hash, password }))) ? hash : undefined;
   // An unknown address takes as long as a wrong password.
-  await hashPassword(password);
+  await hashToStore(password);
   return undefined;
 }
 

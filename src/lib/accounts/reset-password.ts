@@ -1,5 +1,4 @@
 import type { Delivery, ResetConfirmForm } from '@qr-attendance/rules';
-import { hashPassword } from 'better-auth/crypto';
 
 import { database } from '@/lib/database';
 import { codeMessage } from '@/lib/mail/messages';
@@ -8,7 +7,7 @@ import { rehearseMail, sendMail } from '@/lib/mail/send-mail';
 import { Attempts } from './attempts';
 import { withAuth } from './better-auth';
 import { sendCode, storeFor, tryCode, withCodeLock, type CodeOwner } from './codes';
-import { wrongPasswords } from './password-check';
+import { hashToStore, wrongPasswords } from './password-check';
 import { authAddress, userByEmail } from './users';
 
 /**
@@ -24,7 +23,7 @@ export function requestReset(email: string): Promise<Delivery> {
 }
 
 export async function resetPassword({ email, code, password }: ResetConfirmForm): Promise<void> {
-  const newHash = await hashPassword(password);
+  const newHash = await hashToStore(password);
   const owner: CodeOwner = { purpose: 'reset', email };
   const body = { email: authAddress(email), otp: code, password };
 

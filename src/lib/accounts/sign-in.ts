@@ -1,5 +1,4 @@
 import type { RegisterForm, SignedInReply, SignInForm } from '@qr-attendance/rules';
-import { hashPassword } from 'better-auth/crypto';
 
 import type { Transaction } from '@/lib/database';
 import { ApiError } from '@/lib/http';
@@ -7,7 +6,7 @@ import { ApiError } from '@/lib/http';
 import { withAddressLock } from './address-lock';
 import { withAuth } from './better-auth';
 import { forgetCodes } from './codes';
-import { withPassword } from './password-check';
+import { hashToStore, withPassword } from './password-check';
 import { issuedToken } from './tokens';
 import { authAddress, refuseIfTaken, toUser } from './users';
 
@@ -19,7 +18,7 @@ async function signedIn(tx: Transaction, login: NewLogin): Promise<SignedInReply
 }
 
 export async function register(form: RegisterForm): Promise<SignedInReply> {
-  const newHash = await hashPassword(form.password);
+  const newHash = await hashToStore(form.password);
   const body = { ...form, email: authAddress(form.email) };
   return withAddressLock<SignedInReply>([form.email], async (tx) => {
     await refuseIfTaken(tx, form.email);
