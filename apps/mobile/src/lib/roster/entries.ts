@@ -33,13 +33,13 @@ export function idsIn(entries: Entry[], column: number): string[] {
 /** In a list of names alone, an empty row between two people is a row without a name. */
 function withBlanks(entry: Entry, index: number, entries: Entry[]): Entry[] {
   const above = entries[index - 1];
+  if (above?.kind !== 'person' || entry.kind !== 'person') return [entry];
+  if (entry.source.number - above.source.number > MAX_BLANKS) return [entry];
   const blanks: Entry[] = [];
-  if (above?.kind !== 'person' || entry.source.number - above.source.number > MAX_BLANKS)
-    return [entry];
   for (let number = above.source.number + 1; number < entry.source.number; number++) {
     blanks.push({ ...above, name: '', externalId: '', source: { number, cells: [] } });
   }
-  return entry.kind === 'person' ? [...blanks, entry] : [entry];
+  return [...blanks, entry];
 }
 
 /** Every row of the sheet, so that none can vanish. */

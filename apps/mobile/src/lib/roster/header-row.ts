@@ -15,10 +15,11 @@ export function rowsAfter(rows: SheetRow[], index: number): SheetRow[] {
 /** A row with an ID or an e-mail address like the others' is somebody's, whatever its words. */
 export function isLikeOthers({ cells }: SheetRow, others: SheetRow[]): boolean {
   const shapeOf = (text: string): string => (text.includes('@') ? '@' : text.replace(/\d/g, '0'));
-  return cells.some((text, column) => {
-    const isAlike = mostOf(filledCellsOf(others, column), (one) => shapeOf(one) === shapeOf(text));
-    return isAlike && (text.includes('@') || looksLikeId(text));
-  });
+  return cells.some(
+    (text, column) =>
+      (text.includes('@') || looksLikeId(text)) &&
+      mostOf(filledCellsOf(others, column), (one) => shapeOf(one) === shapeOf(text)),
+  );
 }
 
 /** "Student" above "Teacher" is a value and no heading, and so is "Elm Street". */
@@ -26,7 +27,7 @@ function rolesIn(row: SheetRow, others: SheetRow[]): Role[] {
   const roles = row.cells.flatMap((text, at) => {
     const role = roleOf(text);
     if (!role || (role === 'other' && text.includes(' '))) return [];
-    return mostOf(others, ({ cells }) => roleOf(cells[at] ?? '') === role) ? [] : [role];
+    return mostOf(others.slice(-5), ({ cells }) => roleOf(cells[at] ?? '') === role) ? [] : [role];
   });
   const mayBeName = roles.length === 1 && row.cells.some((text) => ALSO_A_NAME.test(text));
   return mayBeName || isLikeOthers(row, others) ? [] : roles;
@@ -51,12 +52,8 @@ function headerScore(row: SheetRow, index: number, rows: SheetRow[]): number {
   if (!roles.some((role) => role.endsWith('Name'))) return 0;
   if (!saysName && roles.length === 1 && !isTop) return 0;
   const spansTable = !mostOf(below, (other) => widthOf(other) > widthOf(row));
-  const signs = [
-    saysName,
-    isApart,
-    roles.length > 1,
-    !row.cells.some((text) => text.endsWith(':')),
-  ];
+  const isCaption = row.cells.some((text) => text.endsWith(':'));
+  const signs = [saysName, isApart, roles.length > 1, !isCaption];
   return (spansTable ? 5 : 1) + signs.filter(Boolean).length;
 }
 

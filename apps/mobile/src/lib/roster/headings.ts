@@ -1,16 +1,9 @@
 import { foldText } from '@qr-attendance/rules';
 
-import {
-  ALSO_A_NAME,
-  FILLER,
-  HEADINGS,
-  OTHER_PERSON,
-  OTHER_THING,
-  PARTICIPANT,
-} from './vocabulary';
+import * as known from './vocabulary';
 
 /** What a heading says its column holds. The "likely" ones need the cells to agree. */
-export type Role = keyof typeof HEADINGS | 'likelyName' | 'other';
+export type Role = keyof typeof known.HEADINGS | 'likelyName' | 'other';
 
 function wordsOf(text: string): string[] {
   const spaced = text.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replaceAll('#', ' no ');
@@ -21,19 +14,20 @@ const keysOf = (list: string): string[] => list.split(',').map((item) => wordsOf
 const withPlurals = (list: string): string[] => keysOf(list).flatMap((word) => [word, `${word}s`]);
 
 const roles = new Map(
-  Object.entries(HEADINGS).flatMap(([role, list]) =>
+  Object.entries(known.HEADINGS).flatMap(([role, list]) =>
     keysOf(list).map((key) => [key, role as Role]),
   ),
 );
-const fillers = keysOf(FILLER);
-const things = withPlurals(OTHER_THING);
-export const PARTICIPANTS = withPlurals(PARTICIPANT);
-export const ANYONE = [...PARTICIPANTS, ...withPlurals(OTHER_PERSON)];
+const fillers = keysOf(known.FILLER);
+const things = withPlurals(known.OTHER_THING);
+export const PARTICIPANTS = withPlurals(known.PARTICIPANT);
+export const ANYONE = [...PARTICIPANTS, ...withPlurals(known.OTHER_PERSON)];
 
 /** `people` are the words for those whose names are wanted. */
 export function roleOf(heading: string, people = ANYONE): Role | undefined {
+  if (heading.length > 100 || heading.includes('@')) return undefined;
   const exact = roles.get(wordsOf(heading).join(''));
-  if (exact || heading.includes('@')) return exact;
+  if (exact) return exact;
   // "3 élèves", "Nome do aluno" and "STUDENTID (required)" go by what is left of them.
   const bare = heading.replace(/^\d+ |[([（].*?[)\]）]/g, ' ');
   const words = wordsOf(bare).filter((word) => !fillers.includes(word));
@@ -48,11 +42,11 @@ export function roleOf(heading: string, people = ANYONE): Role | undefined {
 
   // The word before "name" says whose it is: "Team member name", but "Member's team name".
   const name = words.findIndex(
-    (word) => roles.get(word) === 'plainName' && !ALSO_A_NAME.test(word),
+    (word) => roles.get(word) === 'plainName' && !known.ALSO_A_NAME.test(word),
   );
   if (words.some((word) => ANYONE.includes(word) && !people.includes(word))) return 'other';
-  if (words.some((word) => things.includes(word)) && !people.includes(words[name - 1]))
-    return 'other';
+  const isOwn = people.includes(words[name - 1]);
+  if (!isOwn && words.some((word) => things.includes(word))) return 'other';
   if (name < 0) return words.includes('id') ? 'likelyId' : undefined;
   if (words.includes('first') === words.includes('last')) return 'likelyName';
   return words.includes('first') ? 'givenName' : 'familyName';

@@ -49,7 +49,7 @@ function holdsIds({ role, index }: Column, people: Entry[], nameColumn: number):
   const ids = idsIn(people, index);
   const filled = ids.filter(Boolean);
   const distinct = new Set(filled).size;
-  const bearers = new Set(ids.flatMap((id, at) => (id ? [id + foldText(people[at].name)] : [])));
+  const bearers = new Set(ids.flatMap((id, at) => (id ? id + people[at].name : [])));
   const shared = filled.some((id) => SHORTENED.test(id)) ? 0 : bearers.size - distinct;
   const counts =
     +filled[0] < 100 && mostOf(filled, (id, at) => +id < 2 || +id === +filled[at - 1] + 1);
@@ -82,8 +82,10 @@ export function guessColumns(sheet: Sheet, header: number): Mapping {
   const entries = entriesOf(sheet, { header, nameColumns, idColumn: null });
   const people = entries.filter(({ kind, name }) => kind === 'person' && name);
   const id = ['ownId', 'plainId', 'likelyId', undefined]
-    .flatMap((role) =>
-      columns.filter((one) => one.role === role && !nameColumns.includes(one.index)),
+    .flatMap((role) => columns.filter((one) => one.role === role))
+    .filter(
+      ({ index, role, filled }) =>
+        !nameColumns.includes(index) && (role ?? filled.some(looksLikeId)),
     )
     .find((column) => holdsIds(column, people, nameColumns[0]));
   return { header, nameColumns, idColumn: id?.index ?? null };

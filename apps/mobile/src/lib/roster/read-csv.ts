@@ -25,6 +25,7 @@ function split(text: string, delimiter: string, maxRows: number): Line[] {
   let number = 0;
   const step = ({ data, errors }: Papa.ParseStepResult<string[]>, parser: Papa.Parser): void => {
     number++;
+    if (!data.some(Boolean)) return;
     const fields = data.slice(0, MAX_COLUMNS);
     const cells = fields.map(tidyCell);
     if (cells.some(Boolean)) lines.push({ number, cells, fields, badQuote: errors.length > 0 });

@@ -11,13 +11,7 @@ jest.mock('expo', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: class {
-    uri: string;
-    constructor(...parts: string[]) {
-      this.uri = parts.join('/');
-    }
-    move = async () => {};
-  },
+  File: jest.fn((...parts: string[]) => ({ uri: parts.join('/'), move: jest.fn() })),
 }));
 jest.mock('expo-print', () => ({
   printAsync: jest.fn(),
