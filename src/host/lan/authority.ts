@@ -135,7 +135,7 @@ export class Authority {
         new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
         serversOnly(),
         new x509.SubjectAlternativeNameExtension(
-          hosts.map((value) => ({ type: isIP(value) ? 'ip' : 'dns', value })),
+          hosts.map((value) => ({ type: isIP(value) ? x509.IP : x509.DNS, value })),
         ),
         await x509.AuthorityKeyIdentifierExtension.create(this.certificate.publicKey),
         await x509.SubjectKeyIdentifierExtension.create(keys.publicKey),

@@ -56,6 +56,8 @@ async function look(waited) {
   // The name is asked last, so that trust which begins in between never settles for the number.
   const number = await answers(byNumber);
   const name = await answers(byName);
+  if ((name || number) && part('ready').hidden)
+    for (const steps of document.querySelectorAll('details')) steps.open = false;
   part('waiting').hidden = name || number;
   part('ready').hidden = !(name || number);
   part('reserve').hidden = name;
