@@ -31,14 +31,26 @@ const same = (link: LinkState, words: string, advice?: string): Words => ({
   advice,
 });
 
+/** A notice says the sentence wherever the brief words stand. */
+const stopped = (link: LinkState, sentence: string, advice: string): Words => ({
+  link,
+  brief: 'Not syncing',
+  sentence,
+  advice,
+});
+
 function describeLink({ record }: LocalState, activity: SyncActivity, today: string): Words {
   const { lastError, failedHere, lastSyncedAt } = record;
   const time = lastSyncedAt && timeSeenFrom(today, lastSyncedAt);
   if (!activity.signedIn)
-    return same('signed_out', 'Sign in again to sync', 'Attendance is still saved on this device.');
+    return stopped(
+      'signed_out',
+      'Sign in again to sync',
+      'Attendance is still saved on this device.',
+    );
   if (!activity.connected) return same('offline', 'Offline');
   if (lastError === UPDATE_THE_APP)
-    return same('too_old', lastError, 'It is too old to read the server. Scanning still works.');
+    return stopped('too_old', lastError, 'It is too old to read the server. Scanning still works.');
   if (lastError) {
     const since = time ? ` since ${time}` : '';
     if (failedHere) return same('failing', `Not synced${since}`, lastError);
