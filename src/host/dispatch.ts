@@ -53,6 +53,8 @@ export async function createDispatcher(settings: Settings): Promise<RequestListe
     if (route?.methods.includes(method)) {
       request.headers['x-client-address'] = clientAddress(request);
       compress(request, response, () => {});
+      // Next sends the headers just before the first write, which would take them in one packet.
+      response.flushHeaders = () => {};
       await route.handle(request, response);
     } else if (route) {
       const allowed = route.methods.join(', ');
