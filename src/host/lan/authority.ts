@@ -135,7 +135,7 @@ export class Authority {
         new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
         serversOnly(),
         new x509.SubjectAlternativeNameExtension(
-          hosts.map((value) => ({ type: isIP(value) ? x509.IP : x509.DNS, value })),
+          hosts.map((value): x509.JsonGeneralName => ({ type: isIP(value) ? 'ip' : 'dns', value })),
         ),
         await x509.AuthorityKeyIdentifierExtension.create(this.certificate.publicKey),
         await x509.SubjectKeyIdentifierExtension.create(keys.publicKey),
