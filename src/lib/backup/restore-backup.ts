@@ -7,7 +7,7 @@ import split from 'split2';
 import { database, type Transaction } from '@/lib/database';
 import { knownMigrations, migrate } from '@/lib/database/migrate';
 import { replaceDatabase } from '@/lib/database/open';
-import { renewGenerations } from '@/lib/sync/generation';
+import { renewGenerations } from '@/lib/sync/ledger';
 
 import { keepAccountFacts, readAccountFacts } from './account-facts';
 import { backedUpTables, backupBatch, backupHeader, LEFT_OUT } from './format';

@@ -25,9 +25,12 @@ export async function openPostgres(connectionString: string): Promise<Driver> {
   // Two pools, so that transactions which wait for a lock leave connections for everyone's scans.
   const statements = openPool(connectionString, 10);
   const transactions = openPool(connectionString, 5);
-  await statements.query('SELECT 1').catch(({ message, code }: NodeJS.ErrnoException) => {
+  try {
+    await statements.query('SELECT 1');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
     throw new Error(`Cannot open the database at DATABASE_URL: ${message || code}`);
-  });
+  }
   const adapter = new PrismaPg(transactions);
   return {
     adapter,

@@ -1,5 +1,12 @@
 import { signedOut } from '@/lib/accounts/tokens';
-import { database, sqlStateOf, sqlWithin, type RunSql, type Transaction } from '@/lib/database';
+import {
+  database,
+  runSql,
+  sqlStateOf,
+  sqlWithin,
+  type RunSql,
+  type Transaction,
+} from '@/lib/database';
 
 /** A point in an account's history. Revisions compare only within one generation. */
 export type Position = { generation: string; revision: number; seal: string | null };
@@ -50,4 +57,20 @@ export function underLedgerLock<Result>(
   return untilNotRaced(() =>
     database().$transaction(async (tx) => work(tx, await lockLedger(sqlWithin(tx), ownerId))),
   );
+}
+
+// A device that meets a new generation pulls from the start and sends again what the server lacks.
+
+/** Does nothing if another call has replaced `generation` already. */
+export async function renewGeneration(ownerId: string, generation: string): Promise<void> {
+  await runSql(
+    `UPDATE "Ledger" SET generation = gen_random_uuid()
+      WHERE "ownerId" = $1 AND generation = $2::uuid`,
+    [ownerId, generation],
+  );
+}
+
+/** For every account, after a restore. */
+export async function renewGenerations(tx: Transaction): Promise<void> {
+  await tx.$executeRaw`UPDATE "Ledger" SET generation = gen_random_uuid()`;
 }

@@ -4,9 +4,8 @@ import { runSql } from '@/lib/database';
 
 import { Batch, type Owner } from './batch';
 import { sawLostHistory, type Cursor } from './cursor';
-import { renewGeneration } from './generation';
+import { LedgerMoved, lockLedger, renewGeneration, untilNotRaced, type Position } from './ledger';
 import { readKnownRows } from './known-rows';
-import { LedgerMoved, lockLedger, untilNotRaced, type Position } from './ledger';
 import { invalid } from './refusals';
 import { kinds, type StoredRows } from './tables';
 import { writeRows } from './write-rows';

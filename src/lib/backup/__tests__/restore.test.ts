@@ -14,7 +14,7 @@ import { callRoute } from '@/lib/testing/call-route';
 import { createAccount } from '@/lib/testing/create-account';
 import { emptyDatabase } from '@/lib/testing/empty-database';
 import { withFreshDatabase } from '@/lib/testing/fresh-database';
-import { organizerWithRoom } from '@/lib/testing/organizer-with-room';
+import { organizerWithRoom } from '@/lib/testing/organizer';
 import { markOp, participantOp, roomOp } from '@/lib/testing/sample-ops';
 
 import { restoreBackup } from '../restore-backup';
@@ -60,7 +60,7 @@ async function changePassword(device: ApiCaller) {
 
 test('a backup of 0.1.0 is restored whole and migrated, without its sign-ins and codes', async () => {
   const { user, password, rooms } = release010;
-  await organizerWithRoom();
+  await organizerWithRoom(1);
   expect(await restore(BACKUP_010)).toBe(1);
   expect(await appliedMigrations(database())).toEqual(await knownMigrations('prisma/migrations'));
   expect([await database().login.count(), await database().mailCode.count()]).toEqual([0, 0]);
@@ -74,7 +74,7 @@ test('a backup of 0.1.0 is restored whole and migrated, without its sign-ins and
 });
 
 test('an older backup that fails partway leaves the database as it was', async () => {
-  const { phone } = await organizerWithRoom();
+  const { phone } = await organizerWithRoom(1);
   const before = await phone.rooms();
   const lines = gunzipSync(await readFile(BACKUP_010)).toString();
   const file = newFile();
@@ -85,7 +85,7 @@ test('an older backup that fails partway leaves the database as it was', async (
 });
 
 test('an account deleted since the backup stays deleted, through later restores too', async () => {
-  const [leaver, stayer] = [await register('leaver@example.com'), await organizerWithRoom()];
+  const [leaver, stayer] = [await register('leaver@example.com'), await organizerWithRoom(1)];
   const room = roomOp();
   const person = participantOp(room);
   await leaver.push(room, person, markOp(person));

@@ -4,7 +4,7 @@ import { Client } from 'pg';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { postgresUrl, withFreshDatabase } from '@/lib/testing/fresh-database';
-import { organizerWithRoom } from '@/lib/testing/organizer-with-room';
+import { organizerWithRoom } from '@/lib/testing/organizer';
 import { markOp } from '@/lib/testing/sample-ops';
 
 import { database, runSql, type Transaction } from '..';
@@ -19,7 +19,7 @@ const BUSY = { status: 503, body: { code: 'busy' } };
 const DISK_FULL = { status: 507, body: { code: 'disk_full' } };
 
 test('a write that finds no room is a 507, as /health is until a write fits again', async () => {
-  const { phone, room, people } = await organizerWithRoom();
+  const { phone, room, people } = await organizerWithRoom(1);
   for (const sql of [
     `CREATE FUNCTION no_room() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE disk_full; END'`,
     `CREATE FUNCTION no_new_table() RETURNS event_trigger LANGUAGE plpgsql AS 'BEGIN RAISE disk_full; END'`,
@@ -61,7 +61,7 @@ describe.runIf(postgresUrl)('PostgreSQL', () => {
   }
 
   test('an account that is locked elsewhere gets a 503, and keeps no one else waiting', async () => {
-    const [blocked, other] = [await organizerWithRoom(20), await organizerWithRoom()];
+    const [blocked, other] = [await organizerWithRoom(20), await organizerWithRoom(1)];
     const release = await block(blocked.id);
     let answered = 0;
     const calls = blocked.people.map((person) =>
@@ -83,7 +83,7 @@ describe.runIf(postgresUrl)('PostgreSQL', () => {
   });
 
   test('transactions that all wait for a lock leave scans their connections', async () => {
-    const [blocked, other] = [await organizerWithRoom(), await organizerWithRoom()];
+    const [blocked, other] = [await organizerWithRoom(1), await organizerWithRoom()];
     const release = await block(blocked.id);
     const waits = Array.from({ length: 20 }, () =>
       database().$transaction((tx) => tx.$executeRawUnsafe(lockAccount, blocked.id)),
@@ -108,7 +108,7 @@ describe.runIf(postgresUrl)('PostgreSQL', () => {
   });
 
   test('a transaction that stands idle loses its locks, and its caller is told to retry', async () => {
-    const { id, phone, people } = await organizerWithRoom();
+    const { id, phone, people } = await organizerWithRoom(1);
     const stalled = database().$transaction(async (tx) => {
       await tx.$executeRawUnsafe(lockAccount, id);
       await tx.$executeRaw`SET LOCAL idle_in_transaction_session_timeout = 200`;

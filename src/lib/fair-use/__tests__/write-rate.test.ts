@@ -5,7 +5,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 
 import { callRoute } from '@/lib/testing/call-route';
 import { withFreshDatabase } from '@/lib/testing/fresh-database';
-import { organizerWithRoom, type OrganizerWithRoom } from '@/lib/testing/organizer-with-room';
+import { organizerWithRoom, type OrganizerWithRoom } from '@/lib/testing/organizer';
 import { markOp } from '@/lib/testing/sample-ops';
 
 import { WRITE_RATE } from '../write-rate';
@@ -24,7 +24,7 @@ function importRows({ phone, room }: OrganizerWithRoom, rows: unknown[], roomId 
 }
 
 test('an account past its rate is told how long to wait, and can still pull', async () => {
-  const [busy, other] = [await organizerWithRoom(), await organizerWithRoom()];
+  const [busy, other] = [await organizerWithRoom(1), await organizerWithRoom()];
   let now = performance.now() + 60_000;
   vi.spyOn(performance, 'now').mockImplementation(() => now);
   for (let sent = 0; sent < FULL_IMPORTS; sent++)
@@ -47,12 +47,12 @@ test('an account past its rate is told how long to wait, and can still pull', as
 });
 
 test('calls that store nothing use none of the allowance', async () => {
-  const organizer = await organizerWithRoom();
+  const organizer = await organizerWithRoom(1);
   for (let sent = 0; sent <= FULL_IMPORTS; sent++)
     expect((await importRows(organizer, BLANK_ROWS, randomUUID())).status).toBe(404);
 });
 
 test('an import’s rows are counted before they are checked', async () => {
-  const response = await importRows(await organizerWithRoom(), Array(100_000).fill(0));
+  const response = await importRows(await organizerWithRoom(1), Array(100_000).fill(0));
   expect([response.status, await response.json()]).toMatchObject([400, { code: 'too_many_rows' }]);
 });

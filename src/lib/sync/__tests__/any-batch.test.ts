@@ -6,7 +6,7 @@ import { withFreshDatabase } from '@/lib/testing/fresh-database';
 import * as sample from '@/lib/testing/sample-ops';
 
 import { kinds, type StoredRows } from '../tables';
-import { newOrganizer } from './organizer';
+import { newOrganizer } from '@/lib/testing/organizer';
 
 withFreshDatabase();
 

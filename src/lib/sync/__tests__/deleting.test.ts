@@ -13,7 +13,7 @@ import {
   sessionOp,
 } from '@/lib/testing/sample-ops';
 
-import { newOrganizer, withRoom } from './organizer';
+import { newOrganizer, organizerWithRoom } from '@/lib/testing/organizer';
 
 withFreshDatabase();
 
@@ -23,7 +23,7 @@ function storedContents(): Promise<number[]> {
 }
 
 test('deleting a participant erases who they were and keeps their marks, late ones too', async () => {
-  const { phone, room } = await withRoom(0);
+  const { phone, room } = await organizerWithRoom(0);
   const ana = participantOp(room, { externalId: '7', notes: 'Alto' });
   const ben = participantOp(room);
   await phone.push(ana, ben, markOp(ana));
@@ -42,7 +42,7 @@ test('deleting a room erases its contents, and it comes as one row', async () =>
     phone,
     room,
     people: [ana],
-  } = await withRoom();
+  } = await organizerWithRoom();
   const band = roomOp();
   const ben = participantOp(band);
   await phone.push(markOp(ana), correctionOp(ana), band, ben, markOp(ben), correctionOp(ben));
@@ -64,7 +64,7 @@ test('late ops for a deleted room are acknowledged and dropped', async () => {
     phone,
     room,
     people: [ana],
-  } = await withRoom();
+  } = await organizerWithRoom();
   await phone.push(deleteOp(room));
   const late = [
     editOp(room, { updatedAt: at(99) }),
@@ -92,7 +92,7 @@ test('a deletion that overtakes its creation is not undone by it', async () => {
 });
 
 test("an account's attendance goes with it, and nobody else's", async () => {
-  const accounts = [await withRoom(1), await withRoom(1)];
+  const accounts = [await organizerWithRoom(1), await organizerWithRoom(1)];
   for (const {
     phone,
     room,
@@ -112,7 +112,7 @@ test("an account's attendance goes with it, and nobody else's", async () => {
 
 test('an account deleted in mid-sync leaves no marks behind', async () => {
   for (let round = 0; round < 5; round++) {
-    const { phone, people } = await withRoom(8);
+    const { phone, people } = await organizerWithRoom(8);
     const [{ ownerId }] = await phone.rooms();
     const calls = people.map((person) =>
       phone.call('POST', '/sync', { ops: [markOp(person)], cursor: null }),

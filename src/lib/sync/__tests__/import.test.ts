@@ -7,7 +7,7 @@ import type { ApiCaller } from '@/lib/testing/api-caller';
 import { withFreshDatabase } from '@/lib/testing/fresh-database';
 import { deleteOp, markOp, participantOp, roomOp } from '@/lib/testing/sample-ops';
 
-import { withRoom } from './organizer';
+import { organizerWithRoom } from '@/lib/testing/organizer';
 
 withFreshDatabase();
 
@@ -19,7 +19,7 @@ const roster = (size: number) =>
   Array.from({ length: size }, (_, n) => ({ name: `Person ${n}`, externalId: `00${n}` }));
 
 test('adds people whom a device then pulls and can mark', async () => {
-  const { phone, room } = await withRoom(0);
+  const { phone, room } = await organizerWithRoom(0);
   const rows = [
     { name: ' Ana Lima ', externalId: ' 007 ' },
     { name: ' ' },
@@ -37,7 +37,7 @@ test('adds people whom a device then pulls and can mark', async () => {
 });
 
 test('skips bad rows, and IDs that are in this room or earlier in the file', async () => {
-  const { phone, room } = await withRoom(0);
+  const { phone, room } = await organizerWithRoom(0);
   const band = roomOp();
   const removed = participantOp(room, { externalId: 'removed' });
   await phone.push(
@@ -59,7 +59,7 @@ test('skips bad rows, and IDs that are in this room or earlier in the file', asy
 });
 
 test('the same id adds nobody twice and gets the same answer, even in parallel', async () => {
-  const { phone, room } = await withRoom(0);
+  const { phone, room } = await organizerWithRoom(0);
   const id = randomUUID();
   const answers = await Promise.all(
     [1, 2, 3].map(() => send(phone, room, [{ name: 'Ana' }, ...roster(2)], id)),
@@ -69,7 +69,7 @@ test('the same id adds nobody twice and gets the same answer, even in parallel',
 });
 
 test('takes 5,000 rows and no more', async () => {
-  const { phone, room } = await withRoom(0);
+  const { phone, room } = await organizerWithRoom(0);
   expect(await send(phone, room, roster(5001))).toMatchObject({
     status: 400,
     body: { code: 'too_many_rows' },
@@ -80,7 +80,7 @@ test('takes 5,000 rows and no more', async () => {
 });
 
 test('refuses a room that is unknown or deleted, and may be sent again once it is known', async () => {
-  const { phone, room } = await withRoom(0);
+  const { phone, room } = await organizerWithRoom(0);
   await phone.push(deleteOp(room));
   const [band, id] = [roomOp(), randomUUID()];
   for (const target of [room, band])
@@ -93,7 +93,7 @@ test('refuses a room that is unknown or deleted, and may be sent again once it i
 });
 
 test('names the field of a body that does not fit', async () => {
-  const { phone, room } = await withRoom(0);
+  const { phone, room } = await organizerWithRoom(0);
   expect(await send(phone, room, [{ name: 7 }])).toMatchObject({
     status: 400,
     body: { code: 'invalid', message: expect.stringMatching(/^rows\.0\.name:/) },

@@ -16,7 +16,7 @@ import {
   sessionOp,
 } from '@/lib/testing/sample-ops';
 
-import { newOrganizer, withRoom } from './organizer';
+import { newOrganizer, organizerWithRoom } from '@/lib/testing/organizer';
 
 withFreshDatabase();
 
@@ -36,7 +36,7 @@ test("no account reads another's rows, even with its cursor", async () => {
   const {
     phone,
     people: [ana],
-  } = await withRoom();
+  } = await organizerWithRoom();
   const early = phone.cursor;
   await phone.push(markOp(ana), correctionOp(ana));
   const other = await newOrganizer();
@@ -53,11 +53,11 @@ test("no op changes another account's rows", async () => {
     phone,
     room,
     people: [ana],
-  } = await withRoom();
+  } = await organizerWithRoom();
   const correction = correctionOp(ana);
   await phone.push(markOp(ana), correction);
   const before = await phone.rooms();
-  const other = await withRoom();
+  const other = await organizerWithRoom();
   const later = { name: 'Changed', status: 'absent', updatedAt: at(99) };
   const anaHere = editOp(ana, { ...later, roomId: other.room.entityId });
 
@@ -88,7 +88,7 @@ test("no op changes another account's rows", async () => {
 });
 
 test("an import reaches no other account's room, and learns nothing of its imports", async () => {
-  const [mine, theirs] = [await withRoom(0), await withRoom(0)];
+  const [mine, theirs] = [await organizerWithRoom(0), await organizerWithRoom(0)];
   const first = {
     id: randomUUID(),
     roomId: mine.room.entityId,
@@ -106,7 +106,7 @@ test("an import reaches no other account's room, and learns nothing of its impor
 });
 
 describe('accounts that claim the same things at the same moment', () => {
-  type Account = Awaited<ReturnType<typeof withRoom>>;
+  type Account = Awaited<ReturnType<typeof organizerWithRoom>>;
   const claims: Record<string, (account: Account, id: string) => object> = {
     'room id': (_, entityId) => deleteOp({ ...roomOp(), entityId }),
     'participant id': ({ room }, entityId) => ({ ...participantOp(room), entityId }),
@@ -117,7 +117,7 @@ describe('accounts that claim the same things at the same moment', () => {
   test.each(Object.entries(claims))(
     'one gets each %s, and all keep their other ops',
     async (_, claim) => {
-      const accounts = await Promise.all([0, 1, 2, 3].map(() => withRoom(5)));
+      const accounts = await Promise.all([0, 1, 2, 3].map(() => organizerWithRoom(5)));
       for (let round = 0; round < 5; round++) {
         const ids = [randomUUID(), randomUUID()];
         const results = await Promise.all(

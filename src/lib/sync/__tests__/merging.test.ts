@@ -15,7 +15,7 @@ import {
   sessionOp,
 } from '@/lib/testing/sample-ops';
 
-import { newOrganizer, withRoom } from './organizer';
+import { newOrganizer, organizerWithRoom } from '@/lib/testing/organizer';
 
 withFreshDatabase();
 
@@ -63,7 +63,7 @@ describe('marks and sessions', () => {
         phone,
         room,
         people: [ana, ben, cy],
-      } = await withRoom(3);
+      } = await organizerWithRoom(3);
       const door = (scanned: typeof ana, ...unseen: (typeof ana)[]) => [
         markOp(scanned),
         ...unseen.map((person) => markOp(person, filledIn)),
@@ -86,7 +86,7 @@ describe('marks and sessions', () => {
     const {
       phone,
       people: [ana],
-    } = await withRoom();
+    } = await organizerWithRoom();
     const future = { status: 'absent', method: 'manual', updatedAt: '2099-01-01T00:00:00.000Z' };
     expect(await phone.push(markOp(ana, future))).toEqual([200]);
     expect(await phone.push(markOp(ana, { updatedAt: at(5) }))).toEqual([200]);
@@ -94,7 +94,7 @@ describe('marks and sessions', () => {
   });
 
   test('a finished session stays finished, with the earliest start and the latest stamp', async () => {
-    const { phone, room } = await withRoom();
+    const { phone, room } = await organizerWithRoom();
     await phone.push(sessionOp(room, { status: 'finished', createdAt: at(3), updatedAt: at(4) }));
     await phone.push(sessionOp(room, { createdAt: at(1), updatedAt: at(9) }));
     const [{ sessions, marks }] = await phone.rooms();
@@ -106,7 +106,7 @@ describe('marks and sessions', () => {
     const {
       phone,
       people: [ana, ben],
-    } = await withRoom();
+    } = await organizerWithRoom();
     const first = await phone.sync([opFor(ana, { markedAt: at(5), at: at(5) })]);
     expect(first.changes.sessions).toMatchObject([{ status: 'open', createdAt: at(5) }]);
     expect((await phone.sync([opFor(ben)])).changes.sessions).toEqual([]);
@@ -116,7 +116,7 @@ describe('marks and sessions', () => {
     const {
       phone,
       people: [ana],
-    } = await withRoom();
+    } = await organizerWithRoom();
     const correction = correctionOp(ana, { from: 'present', to: 'absent' });
     await phone.push(markOp(ana), correction, correction);
     expect(await phone.push(editOp(correction, { at: at(50) }))).toEqual([200]);
@@ -132,7 +132,7 @@ describe('rooms and participants', () => {
       phone,
       room,
       people: [ana],
-    } = await withRoom(1);
+    } = await organizerWithRoom(1);
     const { qrToken } = ana.payload as { qrToken: string };
     await phone.push(editOp(ana, { active: false, updatedAt: at(5) }));
     const rename = { name: 'Ana Souza', activeUpdatedAt: at(0), updatedAt: at(9) };
@@ -146,7 +146,7 @@ describe('rooms and participants', () => {
     const {
       phone,
       people: [ana],
-    } = await withRoom(1);
+    } = await organizerWithRoom(1);
     const band = roomOp({ createdAt: at(1) });
     const moved = editOp(ana, { roomId: band.entityId, updatedAt: at(9) });
     expect(
@@ -160,7 +160,7 @@ describe('rooms and participants', () => {
 });
 
 test('a repeat changes nothing and takes no revision', async () => {
-  const { phone, room, people } = await withRoom();
+  const { phone, room, people } = await organizerWithRoom();
   const ops = [
     room,
     ...people,
@@ -185,7 +185,7 @@ test('the result depends neither on order nor on how ops are split into calls', 
   type Step = { kind: string; who: number; minute: number; flag: boolean };
 
   async function outcome(calls: Step[][]) {
-    const { phone, room, people } = await withRoom();
+    const { phone, room, people } = await organizerWithRoom();
     await phone.push(sessionOp(room));
     for (const steps of calls) {
       const ops = steps.map(({ kind, who, minute, flag }) => {
@@ -218,7 +218,7 @@ test('the result depends neither on order nor on how ops are split into calls', 
 });
 
 test('text that means something in an array stays in its own row and field', async () => {
-  const { phone, room } = await withRoom(0);
+  const { phone, room } = await organizerWithRoom(0);
   const texts = ['Lima, Ana', 'NULL', '"', '\\', '{a,b}', "O'Neil", ','];
   const sent = texts.map((text, index) => ({
     name: text,

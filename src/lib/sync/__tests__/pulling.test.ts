@@ -6,9 +6,8 @@ import type { ApiCaller, FullReply } from '@/lib/testing/api-caller';
 import { postgresUrl, withFreshDatabase } from '@/lib/testing/fresh-database';
 import { at, deleteOp, markOp, nthDay, participantOp, roomOp } from '@/lib/testing/sample-ops';
 
-import { renewGenerations } from '../generation';
-import { underLedgerLock } from '../ledger';
-import { withRoom } from './organizer';
+import { renewGenerations, underLedgerLock } from '../ledger';
+import { organizerWithRoom } from '@/lib/testing/organizer';
 
 withFreshDatabase();
 
@@ -23,7 +22,7 @@ test('a device gets what changed since its cursor, its own changes included', as
   const {
     phone,
     people: [ana, ben],
-  } = await withRoom();
+  } = await organizerWithRoom();
   await phone.newDevice().push(markOp(ana));
   const { changes, more, serverTime } = await phone.sync([markOp(ben)]);
   expect([changes.sessions.length, changes.marks.length, sizeOf(changes), more]).toEqual([
@@ -39,7 +38,7 @@ test('`echoMarks: false` leaves out the marks that the call stored, and no other
   const {
     phone,
     people: [ana, ben],
-  } = await withRoom();
+  } = await organizerWithRoom();
   const quietly = async (op: Op) => {
     const call = { ops: [op], cursor: phone.cursor, echoMarks: false };
     const { body } = await phone.call<FullReply>('POST', '/sync', call);
@@ -55,7 +54,7 @@ test('`echoMarks: false` leaves out the marks that the call stored, and no other
 
 describe('a sync with nothing new', () => {
   test('is under 1 kB, and neither writes nor locks', async () => {
-    const { phone } = await withRoom();
+    const { phone } = await organizerWithRoom();
     const version = () => database().$queryRaw`SELECT xmin::text, xmax::text FROM "Ledger"`;
     const [cursor, before] = [phone.cursor, await version()];
     const reply = await phone.sync();
@@ -70,7 +69,7 @@ describe('a sync with nothing new', () => {
   });
 
   test.runIf(postgresUrl)('does not wait for a writer', async () => {
-    const { phone } = await withRoom();
+    const { phone } = await organizerWithRoom();
     const [{ ownerId }] = await phone.rooms();
     expect((await underLedgerLock(ownerId, () => phone.sync())).more).toBe(false);
   });
@@ -78,7 +77,7 @@ describe('a sync with nothing new', () => {
 
 describe('pages', () => {
   test('hold 2,000 rows, each once, and count down what remains', async () => {
-    const { phone, people } = await withRoom(499);
+    const { phone, people } = await organizerWithRoom(499);
     await markDays(phone, people, 8);
     const tablet = phone.newDevice();
     const pages = [await tablet.sync(), await tablet.sync(), await tablet.sync()];
@@ -98,7 +97,7 @@ describe('pages', () => {
   });
 
   test('skip the history of a deleted room', async () => {
-    const { phone, room, people } = await withRoom(500);
+    const { phone, room, people } = await organizerWithRoom(500);
     await markDays(phone, people, 8);
     const band = roomOp();
     await phone.push(deleteOp(room), band, participantOp(band));
@@ -107,7 +106,7 @@ describe('pages', () => {
   });
 
   test('miss nothing while rows are added and rewritten', async () => {
-    const { phone, people } = await withRoom(400);
+    const { phone, people } = await organizerWithRoom(400);
     await markDays(phone, people, 12);
     const tablet = phone.newDevice();
     const held = new Map<string, object>();
@@ -139,7 +138,7 @@ describe('pages', () => {
     const {
       phone,
       people: [ana],
-    } = await withRoom();
+    } = await organizerWithRoom();
     await Promise.all(
       [0, 1, 2, 3].map(async (index) => {
         const device = phone.newDevice();
@@ -157,7 +156,7 @@ describe('pages', () => {
 
 describe('a pull starts over', () => {
   test('under a new generation after a restore', async () => {
-    const { phone } = await withRoom();
+    const { phone } = await organizerWithRoom();
     const before = await phone.sync();
     await renewGenerations(database());
     const after = await phone.sync();
@@ -167,7 +166,7 @@ describe('a pull starts over', () => {
   });
 
   test.each([0, 5])('for a cursor ahead of the server, pushing %i ops', async (count) => {
-    const { phone, room } = await withRoom();
+    const { phone, room } = await organizerWithRoom();
     const tablet = phone.newDevice();
     const lost = participantOp(room);
     const { generation } = await phone.sync([lost]);
@@ -185,7 +184,7 @@ describe('a pull starts over', () => {
   });
 
   test.each(['', 'nonsense', '\0', '12'])('for the damaged cursor %j', async (cursor) => {
-    const { phone } = await withRoom();
+    const { phone } = await organizerWithRoom();
     phone.cursor = cursor;
     expect(sizeOf(await phone.pull())).toBe(3);
   });

@@ -12,7 +12,7 @@ import {
   sessionOp,
 } from '@/lib/testing/sample-ops';
 
-import { newOrganizer, withRoom } from './organizer';
+import { newOrganizer, organizerWithRoom } from '@/lib/testing/organizer';
 
 withFreshDatabase();
 
@@ -22,7 +22,7 @@ describe('a bad op', () => {
       phone,
       room,
       people: [ana, ben],
-    } = await withRoom();
+    } = await organizerWithRoom();
     const { qrToken } = ana.payload as { qrToken: string };
     const bad: [unknown, string][] = [
       [participantOp(room, { name: 'A\0na' }), 'payload.name'],
@@ -71,7 +71,7 @@ describe('a bad op', () => {
   });
 
   test('may repeat a token from earlier in its own batch', async () => {
-    const { phone, room } = await withRoom(0);
+    const { phone, room } = await organizerWithRoom(0);
     const ana = participantOp(room);
     expect(await phone.push(ana, participantOp(room, ana.payload))).toEqual([200, 'invalid']);
   });
@@ -98,7 +98,7 @@ test('a call takes 1,000 ops and no more', async () => {
   const {
     phone,
     people: [ana],
-  } = await withRoom();
+  } = await organizerWithRoom();
   const ops = Array(1001).fill(markOp(ana));
   expect(await phone.call('POST', '/sync', { ops, cursor: null })).toMatchObject({
     status: 413,

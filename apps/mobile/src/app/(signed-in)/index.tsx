@@ -10,7 +10,7 @@ import { ConfirmReminder } from '@/components/account/confirm-reminder';
 import { LastCopyNotice } from '@/components/account/last-copy-notice';
 import { OfflineReadyNotice } from '@/components/launch/offline-ready-notice';
 import { RoomRow } from '@/components/rooms/room-row';
-import { useCanAddRoom } from '@/components/rooms/use-can-add-room';
+import { useCanAddRoom } from '@/components/rooms/hooks';
 import { WhenComplete } from '@/components/shell/when-complete';
 import { SyncBanners } from '@/components/sync/sync-banners';
 import { AppText } from '@/components/ui/app-text';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { RetryButton } from '@/components/sync/retry-button';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { Button } from '@/components/ui/button';
 import { askToConfirm } from '@/components/ui/confirm';
 import { InputField } from '@/components/ui/input-field';

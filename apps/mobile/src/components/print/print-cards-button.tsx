@@ -5,7 +5,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/button';
 import { space } from '@/constants/theme';

@@ -12,7 +12,7 @@ import { Shortcuts, type Shortcut } from '@/components/ui/shortcuts';
 import { useWide } from '@/components/ui/use-wide';
 import { space } from '@/constants/theme';
 
-import { useRoom } from './room-context';
+import { useRoom } from './hooks';
 
 const ACTIONS = {
   scan: { label: 'Take attendance', icon: ScanLine, tone: 'blue' },

@@ -13,7 +13,7 @@ import { useEditor } from '@/components/ui/use-editor';
 import { useWorkspace } from '@/lib/workspace/hooks';
 
 import { confirmRoomDeletion } from './confirm-room-deletion';
-import { useCanAddRoom } from './use-can-add-room';
+import { useCanAddRoom } from './hooks';
 
 /** Without `room`, it makes a new one. */
 export function RoomEditor({ room }: { room?: Room }): ReactElement {

@@ -5,7 +5,7 @@ import { ListPage } from '@/components/ui/page';
 import { useWide } from '@/components/ui/use-wide';
 import { useWorkspace } from '@/lib/workspace/hooks';
 
-import { useRoom } from './room-context';
+import { useRoom } from './hooks';
 import { RoomTabBar } from './room-tab-bar';
 
 type Props<Item> = Omit<ComponentProps<typeof ListPage<Item>>, 'title'> & {

@@ -7,9 +7,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { confirmFinish } from '@/components/sessions/confirm-finish';
-import { DayFilters } from '@/components/sessions/day-list-controls';
+import { DayFilters } from '@/components/sessions/day-filters';
 import { DayPlaceholder } from '@/components/sessions/day-placeholder';
 import { MarkRow } from '@/components/sessions/mark-row';
 import { undoMarkChange } from '@/components/sessions/toast-mark-change';

@@ -4,7 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { SyncChip } from '@/components/sync/sync-chip';
 import { SyncNotices } from '@/components/sync/sync-notices';
 import { Button } from '@/components/ui/button';
@@ -19,7 +19,7 @@ import { useWorkspace } from '@/lib/workspace/hooks';
 
 import { confirmFinish } from './confirm-finish';
 import { CorrectionRow } from './correction-row';
-import { DayFilters } from './day-list-controls';
+import { DayFilters } from './day-filters';
 import { DayPlaceholder } from './day-placeholder';
 import { MarkRow } from './mark-row';
 import { SessionButtons } from './session-buttons';

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } f
 import { create } from 'zustand';
 
 import { cardSurface, size, space, tint, type Tint } from '@/constants/theme';
-import { describeStorageError } from '@/lib/store/storage-error';
+import { describeStorageError } from '@/lib/store/storage';
 
 import { Button } from './button';
 import { MOMENT_MS, useMomentAgo } from './moment';

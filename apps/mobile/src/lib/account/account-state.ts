@@ -7,8 +7,7 @@ import { CallError } from '../api/call-error';
 import { request, type Call } from '../api/request';
 import { serverAddress } from '../api/server-address';
 import type { LocalStore } from '../store/local-store';
-import { describeStorageError } from '../store/storage-error';
-import { readStored } from '../store/stored-json';
+import { describeStorageError, readStored } from '../store/storage';
 import { openStore, openWorkspace, type Workspace } from '../workspace/workspace';
 import { onVaultChangedElsewhere, readVault, writeVault } from './credential-vault';
 

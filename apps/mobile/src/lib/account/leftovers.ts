@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import * as z from 'zod';
 
-import { readStored } from '../store/stored-json';
+import { readStored } from '../store/storage';
 import { readVault, writeVault } from './credential-vault';
 
 // What a device still holds of accounts that it has left, or that the server no longer lets in.

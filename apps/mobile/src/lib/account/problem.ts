@@ -2,7 +2,7 @@ import { codeRules } from '@qr-attendance/rules';
 import * as z from 'zod';
 
 import { CallError, CONNECT_TO_CONTINUE, isUnreachable, NO_CONNECTION } from '../api/call-error';
-import { describeStorageError } from '../store/storage-error';
+import { describeStorageError } from '../store/storage';
 
 /** What went wrong, and the way forward. */
 export type Problem = { title: string; detail?: string; code?: string };

@@ -1,7 +1,7 @@
 import { codeRules, deliveryField, resendWaitReply, type Delivery } from '@qr-attendance/rules';
 import * as z from 'zod';
 
-import { readStored } from '../store/stored-json';
+import { readStored } from '../store/storage';
 import type { Workspace } from '../workspace/workspace';
 import { plainPlace } from './leftovers';
 import { isRefusal } from './problem';

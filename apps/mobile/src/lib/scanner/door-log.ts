@@ -2,7 +2,7 @@ import { dayOf } from '@qr-attendance/rules';
 import * as z from 'zod';
 
 import type { LocalStore } from '../store/local-store';
-import { readStored } from '../store/stored-json';
+import { readStored } from '../store/storage';
 import { scanRecord, type Scan } from './scan-card';
 import { isRefusal } from './scan-wording';
 

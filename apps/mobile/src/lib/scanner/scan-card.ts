@@ -1,7 +1,7 @@
 import { markChange, readCard, type Participant, type SessionKey } from '@qr-attendance/rules';
 import * as z from 'zod';
 
-import { describeStorageError } from '../store/storage-error';
+import { describeStorageError } from '../store/storage';
 import type { Workspace } from '../workspace/workspace';
 
 // A queue is waiting at the door: a slow server gets no longer than this to name a new card.

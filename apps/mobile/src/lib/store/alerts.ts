@@ -3,8 +3,7 @@ import * as z from 'zod';
 
 import type { AccountView } from './account-view';
 import type { Queue } from './queue';
-import type { StorageAccess } from './storage-contract';
-import { readStored } from './stored-json';
+import { readStored, type StorageAccess } from './storage';
 
 // What another device did that this one's organizer must hear of. Each stays until it is answered.
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 
-import type { DeviceStorage, StorageAccess } from './storage-contract';
+import type { DeviceStorage, StorageAccess } from './storage';
 
 // The app and its background task share one JavaScript runtime, and so this lock.
 const lock = new Mutex();

@@ -1,6 +1,6 @@
 import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 
-import type { DeviceStorage, StorageAccess } from './storage-contract';
+import type { DeviceStorage, StorageAccess } from './storage';
 
 const VALUES = 'values';
 

@@ -2,8 +2,7 @@ import { rowSchemas } from '@qr-attendance/rules';
 import * as z from 'zod';
 
 import { storeAlerts } from './alerts';
-import type { StorageAccess } from './storage-contract';
-import { readStored } from './stored-json';
+import { readStored, type StorageAccess } from './storage';
 import { SYNC_RECORD_KEY } from './sync-record';
 
 const FORMAT_KEY = 'format';

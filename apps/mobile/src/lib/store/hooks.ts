@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useWorkspace } from '../workspace/hooks';
 import type { LocalState } from './local-state';
 import type { RoomView } from './room-view';
-import { describeStorageError } from './storage-error';
+import { describeStorageError } from './storage';
 
 /** `select` must give a primitive, a row, or one of the views' cached lists: views change in place. */
 export function useLocal<T>(select: (state: LocalState) => T): T {

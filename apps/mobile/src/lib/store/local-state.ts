@@ -11,7 +11,7 @@ import { daysOfAlerts, readAlerts, type Alert } from './alerts';
 import { settleFormat } from './format';
 import { Queue, type OpRewrite } from './queue';
 import type { ServerRows } from './server-rows';
-import type { StorageAccess } from './storage-contract';
+import type { StorageAccess } from './storage';
 import { NEVER_SYNCED, readSyncRecord, type SyncRecord } from './sync-record';
 
 /** `view` and `queue` change in place; a new state object says that they did. */

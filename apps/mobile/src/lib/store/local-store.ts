@@ -16,7 +16,7 @@ import {
 import { PageWatch } from './page-watch';
 import { QUEUE_PREFIX, type OpRewrite, type PendingOp, type Queue } from './queue';
 import { ServerRows } from './server-rows';
-import type { DeviceStorage, StorageAccess } from './storage-contract';
+import type { DeviceStorage, StorageAccess } from './storage';
 import {
   readSyncRecord,
   SYNC_RECORD_KEY,

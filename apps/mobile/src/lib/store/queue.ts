@@ -9,8 +9,7 @@ import {
 import * as z from 'zod';
 
 import { RoomOps } from './room-ops';
-import type { StorageAccess } from './storage-contract';
-import { readStored } from './stored-json';
+import { readStored, type StorageAccess } from './storage';
 
 export const QUEUE_PREFIX = 'queue/';
 // While this key stands, the entries that end in its name are part of an unfinished action.

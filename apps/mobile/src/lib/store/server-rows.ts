@@ -10,7 +10,7 @@ import {
 
 import { storeAlerts } from './alerts';
 import type { PageWatch } from './page-watch';
-import type { StorageAccess } from './storage-contract';
+import type { StorageAccess } from './storage';
 import { updateSyncRecord } from './sync-record';
 import { Table } from './table';
 import {

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
-import type { StorageAccess } from './storage-contract';
-import { readStored } from './stored-json';
+import { readStored, type StorageAccess } from './storage';
 
 export const SYNC_RECORD_KEY = 'sync';
 

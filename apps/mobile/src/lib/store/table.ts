@@ -1,4 +1,4 @@
-import type { StorageAccess } from './storage-contract';
+import type { StorageAccess } from './storage';
 
 export type Chunk<Row> = { rows: Row[]; chunks?: number };
 

@@ -9,7 +9,7 @@ import {
 } from '@qr-attendance/rules';
 import * as z from 'zod';
 
-import { readStored } from './stored-json';
+import { readStored } from './storage';
 import type { Chunk, TableSpec } from './table';
 
 // Where and how the server's rows are stored. This is the stored format: see docs/sync.md before changing it.

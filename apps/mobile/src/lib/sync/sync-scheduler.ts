@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { CallError } from '../api/call-error';
 import type { LocalStore } from '../store/local-store';
-import { describeStorageError } from '../store/storage-error';
+import { describeStorageError } from '../store/storage';
 import { OP_FAILED, type SyncClient } from './sync-client';
 
 const WATCHED_POLL_MS = 2000;

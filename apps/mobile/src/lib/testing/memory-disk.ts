@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { DeviceStorage, StorageAccess } from '../store/storage-contract';
+import type { DeviceStorage, StorageAccess } from '../store/storage';
 
 /** A phone's storage at its least forgiving: keys are written one by one, and in no helpful order. */
 export class MemoryDisk {

@@ -8,7 +8,7 @@ import type { ComponentType } from 'react';
 import ReportTab from '@/app/(signed-in)/room/[roomId]/(tabs)/report';
 import ImportSheet from '@/app/(signed-in)/room/[roomId]/import';
 import PrintSheet from '@/app/(signed-in)/room/[roomId]/print';
-import { RoomContext } from '@/components/rooms/room-context';
+import { RoomContext } from '@/components/rooms/hooks';
 import { showToast } from '@/components/ui/toast';
 import { SignedInContext } from '@/lib/workspace/hooks';
 import { openWorkspace, type Workspace } from '@/lib/workspace/workspace';

@@ -2,7 +2,7 @@ import { limits } from '@qr-attendance/rules';
 import { afterEach, describe, expect, test } from 'vitest';
 
 import { database } from '../../../../../../src/lib/database';
-import { renewGenerations } from '../../../../../../src/lib/sync/generation';
+import { renewGenerations } from '../../../../../../src/lib/sync/ledger';
 import { CallError } from '../../api/call-error';
 import { isComplete } from '../../store/sync-record';
 import { TestPhone } from '../../testing/test-phone';

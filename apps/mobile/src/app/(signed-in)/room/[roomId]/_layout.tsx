@@ -1,7 +1,7 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { RoomContext } from '@/components/rooms/room-context';
+import { RoomContext } from '@/components/rooms/hooks';
 import { MissingRowPage } from '@/components/shell/missing-page';
 import { screenOptions, sheetOptions } from '@/components/shell/screen-options';
 import { useInRoom } from '@/lib/store/hooks';

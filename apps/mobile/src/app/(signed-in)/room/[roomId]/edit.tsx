@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { RoomEditor } from '@/components/rooms/room-editor';
 
 export default function EditRoomScreen(): ReactElement {

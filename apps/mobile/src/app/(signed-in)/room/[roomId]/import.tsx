@@ -5,7 +5,7 @@ import { ImportOutcome } from '@/components/import/import-outcome';
 import { ImportPreview } from '@/components/import/import-preview';
 import { useImport } from '@/components/import/use-import';
 import { useRosterDraft } from '@/components/import/use-roster-draft';
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { Page } from '@/components/ui/page';
 import type { HeadingProps } from '@/components/ui/page-heading';
 

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { NobodyPanel } from '@/components/participants/nobody-panel';
 import { CardRow } from '@/components/print/card-row';
 import { PrintCardsButton } from '@/components/print/print-cards-button';
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { IncompletePanel } from '@/components/sync/incomplete';
 import { Notice } from '@/components/ui/notice';
 import { ListPage } from '@/components/ui/page';

@@ -2,7 +2,7 @@ import { dayField, longDay } from '@qr-attendance/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { Scanner } from '@/components/scanner/scanner';
 import { showToast } from '@/components/ui/toast';
 import { useDoorLog } from '@/lib/scanner/use-door';

@@ -2,7 +2,7 @@ import { TabList, Tabs, TabSlot, TabTrigger } from 'expo-router/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { RoomTabBar } from '@/components/rooms/room-tab-bar';
 import { useWide } from '@/components/ui/use-wide';
 

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { NobodyPanel } from '@/components/participants/nobody-panel';
 import { RoomActions } from '@/components/rooms/room-actions';
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { RoomTabPage } from '@/components/rooms/room-tab-page';
 import { WhenComplete } from '@/components/shell/when-complete';
 import { AppText, Heading } from '@/components/ui/app-text';

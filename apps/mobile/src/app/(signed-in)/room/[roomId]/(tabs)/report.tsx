@@ -9,7 +9,7 @@ import { ReportControls } from '@/components/report/report-controls';
 import { ReportHeadings, ReportLine } from '@/components/report/report-line';
 import { usePeriod } from '@/components/report/use-period';
 import { useReport } from '@/components/report/use-report';
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { RoomTabPage } from '@/components/rooms/room-tab-page';
 import { WhenComplete } from '@/components/shell/when-complete';
 import { Notice } from '@/components/ui/notice';

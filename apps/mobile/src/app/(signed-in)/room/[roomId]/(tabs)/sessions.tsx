@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TakeAttendanceButton } from '@/components/rooms/room-actions';
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { RoomTabPage } from '@/components/rooms/room-tab-page';
 import { SessionRow } from '@/components/sessions/session-row';
 import { WhenComplete } from '@/components/shell/when-complete';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ParticipantEditor } from '@/components/participants/participant-editor';
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { MissingRowPage } from '@/components/shell/missing-page';
 import { useInRoom } from '@/lib/store/hooks';
 

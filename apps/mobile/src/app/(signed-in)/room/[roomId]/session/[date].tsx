@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useRoom } from '@/components/rooms/room-context';
+import { useRoom } from '@/components/rooms/hooks';
 import { SessionDetail } from '@/components/sessions/session-detail';
 import { MissingRowPage } from '@/components/shell/missing-page';
 import { useInRoom } from '@/lib/store/hooks';

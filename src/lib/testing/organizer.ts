@@ -1,3 +1,5 @@
+import type { Plan } from '@qr-attendance/rules';
+
 import { ApiCaller } from './api-caller';
 import { callRoute } from './call-route';
 import { createAccount } from './create-account';
@@ -5,8 +7,12 @@ import { participantOp, roomOp, type Op } from './sample-ops';
 
 export type OrganizerWithRoom = { id: string; phone: ApiCaller; room: Op; people: Op[] };
 
+export async function newOrganizer(plan?: Plan): Promise<ApiCaller> {
+  return new ApiCaller(callRoute, (await createAccount(plan)).token);
+}
+
 /** A new account in the open database, whose phone has synced one room. */
-export async function organizerWithRoom(size = 1): Promise<OrganizerWithRoom> {
+export async function organizerWithRoom(size = 2): Promise<OrganizerWithRoom> {
   const { user, token } = await createAccount();
   const phone = new ApiCaller(callRoute, token);
   const room = roomOp();

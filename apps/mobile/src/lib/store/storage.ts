@@ -1,3 +1,5 @@
+import type * as z from 'zod';
+
 /** Each value is written whole or not at all; a call with several keys may stop partway. */
 export interface StorageAccess {
   keys(prefix: string): Promise<string[]>;
@@ -18,4 +20,21 @@ export interface DeviceStorage {
   ): Promise<T>;
   /** Tells the other tabs to read the storage again. Absent where only one copy of the app runs. */
   tabs?: { announce(): void; listen(listener: () => void): void; close(): void };
+}
+
+/** The stored value, or null when it is missing or damaged. */
+export function readStored<T>(schema: z.ZodType<T>, value: string | null): T | null {
+  try {
+    return value === null ? null : schema.parse(JSON.parse(value));
+  } catch {
+    return null;
+  }
+}
+
+/** Why the device could not store something, in the organizer's words. */
+export function describeStorageError(error: unknown): string {
+  const { name, message } = error instanceof Error ? error : new Error(String(error));
+  return /quota|\bfull\b|space/i.test(`${name} ${message}`)
+    ? 'This device’s storage is full. Free some space and try again.'
+    : message;
 }
