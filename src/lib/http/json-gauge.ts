@@ -18,15 +18,17 @@ export class JsonGauge {
   private escaped = false;
 
   measure(chunk: Uint8Array): void {
+    let { inString, escaped } = this;
     for (let index = 0; index < chunk.length; index++) {
       const byte = chunk[index];
-      if (this.escaped) this.escaped = false;
-      else if (byte === QUOTE) this.inString = !this.inString;
-      else if (this.inString) this.escaped = byte === BACKSLASH;
+      if (escaped) escaped = false;
+      else if (byte === QUOTE) inString = !inString;
+      else if (inString) escaped = byte === BACKSLASH;
       else if (byte === COMMA) this.countValue();
       else if (byte === OPEN_LIST || byte === OPEN_OBJECT) this.descend();
       else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) this.level--;
     }
+    Object.assign(this, { inString, escaped });
   }
 
   private countValue(): void {

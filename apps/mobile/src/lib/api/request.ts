@@ -1,7 +1,7 @@
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import * as z from 'zod';
 
-import { CallError, NO_CONNECTION, UPDATE_THE_APP } from './call-error';
+import { CallError, NO_CONNECTION, notOurServer, UPDATE_THE_APP } from './call-error';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -35,11 +35,7 @@ export function readAnswer<Reply>(
     const error = errorBody.safeParse(data).data;
     if (error) throw new CallError(error.code, error.message, answer);
   }
-  const message =
-    status >= 500 && status !== 511
-      ? 'The server is not answering'
-      : 'Another page answered instead of the server. This Wi-Fi may need a sign-in.';
-  throw new CallError('not_our_server', message, answer);
+  throw notOurServer(answer);
 }
 
 export async function request<Reply>(

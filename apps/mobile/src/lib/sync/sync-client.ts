@@ -7,7 +7,7 @@ import {
   type SyncRequest,
 } from '@qr-attendance/rules';
 
-import { CallError } from '../api/call-error';
+import { CallError, notOurServer } from '../api/call-error';
 import { TIMEOUT_MS, type Call } from '../api/request';
 import type { LocalStore } from '../store/local-store';
 import type { PendingOp } from '../store/queue';
@@ -134,6 +134,7 @@ export class SyncClient {
     const sentAt = this.store.device.clock();
     const pageRows = this.pace.rows;
     const reply = await this.send({ ops, cursor, protocol: PROTOCOL, pageRows, echoMarks: false });
+    if (reply.results.length !== ops.length) throw notOurServer();
     const receivedAt = this.store.device.clock();
     const took = Math.abs(receivedAt - sentAt);
     this.pace.answeredIn(took, { fullBatch: ops.length >= this.pace.ops, fullPage: reply.more });
@@ -144,12 +145,11 @@ export class SyncClient {
   }
 
   private async send(body: SyncRequest): Promise<SyncReply> {
-    const reply = syncReply.refine(({ results }) => results.length === body.ops.length);
     try {
-      return await this.call({ path: '/sync', body, reply, signal: this.signal });
+      return await this.call({ path: '/sync', body, reply: syncReply, signal: this.signal });
     } catch (error) {
       if (!(error instanceof CallError)) throw error;
-      if (error.code === 'room_limit') return reply.parse(error.reply?.body);
+      if (error.code === 'room_limit') return syncReply.parse(error.reply?.body);
       if (error.code === 'timeout' || [408, 413].includes(error.reply?.status ?? 0))
         this.pace.tooLarge(body.ops.length);
       throw error;
