@@ -27,15 +27,16 @@ export async function printPdf({ title, css, pages }: PrintDocument): Promise<vo
   // Nothing is laid out until the browser prints, which would freeze the page for a long document.
   sheet.hidden = true;
   sheet.innerHTML = `<style media="print">${css}${INSTEAD_OF_THE_APP}</style>`;
+  // Before it is filled, so that the work of joining the page is done in slices too.
+  document.body.append(sheet);
+  signal.addEventListener('abort', () => sheet.remove());
   await drawPages(pages, (page) => sheet.insertAdjacentHTML('beforeend', page));
   if (signal.aborted) return;
 
   // Browsers name the saved file after the page.
   const pageTitle = document.title;
   document.title = title;
-  document.body.append(sheet);
   signal.addEventListener('abort', () => {
-    sheet.remove();
     if (document.title === title) document.title = pageTitle;
   });
   // A phone's browser reads the page long after `print()`, so it stays until the app is used again.
