@@ -78,8 +78,11 @@ test('refusals and “Not saved” stay among the recent scans, through a reload
   room,
 }) => {
   const [ana, ben] = room.people;
+  const pulled = page.waitForResponse(async (reply) => (await reply.text()).includes('Nia Cole'));
   const [nia] = (await organizer.addRoom('Band', ['Nia Cole'])).people;
-  await page.waitForResponse(async (reply) => (await reply.text()).includes('Nia Cole'));
+  await pulled;
+  // The next poll starts only once that reply is stored.
+  await page.waitForRequest('**/sync');
   await page.evaluate(`window.put = IDBObjectStore.prototype.put;
     IDBObjectStore.prototype.put = () => { throw new DOMException('', 'QuotaExceededError') }; null`);
   await scan(page, ana);
