@@ -23,10 +23,7 @@ const NAMED = 60;
 type Outlook = Record<'absent' | 'absentNames' | 'leftOut' | 'leftOutNames' | 'warning', string>;
 
 function namesOf(room: RoomView, people: Participant[]): string {
-  const names = people.slice(0, NAMED).map((person) => {
-    const id = room.namesakeId(person);
-    return id ? `${person.name} (${id})` : person.name;
-  });
+  const names = people.slice(0, NAMED).map(({ id }) => room.distinctName(id));
   return names.join(', ') + (people.length > NAMED ? ` and ${people.length - NAMED} more` : '');
 }
 

@@ -1,13 +1,10 @@
-import { displayName, type MarkChange } from '@qr-attendance/rules';
+import type { MarkChange } from '@qr-attendance/rules';
 
 import { showToast, toastOnSave } from '@/components/ui/toast';
 import type { Workspace } from '@/lib/workspace/workspace';
 
 function nameIn({ store }: Workspace, { roomId, participantId }: MarkChange): string {
-  const room = store.view.in(roomId);
-  const person = room.people.get(participantId);
-  const externalId = room.namesakeId(person);
-  return externalId ? `${displayName(person)} (${externalId})` : displayName(person);
+  return store.view.in(roomId).distinctName(participantId);
 }
 
 async function whenSaved(saving: Promise<MarkChange | null>): Promise<MarkChange | null | false> {

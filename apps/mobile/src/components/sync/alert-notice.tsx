@@ -1,4 +1,4 @@
-import { displayName, isRoomDeletion, longDay, roomIdOf, shortDay } from '@qr-attendance/rules';
+import { isRoomDeletion, longDay, roomIdOf, shortDay } from '@qr-attendance/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,11 +23,8 @@ function titleOf(alert: Alert, view: AccountView): string {
   if (alert.kind === 'room_in_use') return `Still delete ${alert.roomName}?`;
   if (alert.kind === 'day_back')
     return `${longDay(alert.date)} is back in ${view.nameOf(alert.roomId)}`;
-  const room = view.in(alert.roomId);
-  const person = room.people.get(alert.participantId);
-  const externalId = room.namesakeId(person);
   const now = view.day(alert)?.marks.get(alert.participantId)?.status ?? 'not marked';
-  return `${displayName(person)}${externalId ? ` (${externalId})` : ''} is now ${now}`;
+  return `${view.in(alert.roomId).distinctName(alert.participantId)} is now ${now}`;
 }
 
 function lostMarks({ marks, markCount }: AlertOf<'room_gone'>): string {

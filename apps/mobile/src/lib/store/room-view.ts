@@ -2,6 +2,7 @@ import {
   compareByName,
   compareText,
   dayExists,
+  displayName,
   expectedOn,
   foldText,
   intentToUndo,
@@ -36,7 +37,6 @@ export class RoomView {
   private readonly idsByToken = new Map<string, string>();
   private readonly belonging = new Map<string, Belonging>();
   private removedCount = 0;
-  private inactiveCount = 0;
   private everyone?: Participant[];
   private members?: Participant[];
   private holdersOfName?: Map<string, number>;
@@ -48,17 +48,12 @@ export class RoomView {
     return this.people.size - this.removedCount;
   }
 
-  get activeCount(): number {
-    return this.people.size - this.inactiveCount;
-  }
-
   addParticipant(incoming: Participant): void {
     const known = this.people.get(incoming.id);
     const person = mergeIfNew(known, incoming, mergeParticipant);
     if (!person) return;
     this.people.set(person.id, person);
     this.removedCount += Number(Boolean(person.deletedAt)) - Number(Boolean(known?.deletedAt));
-    this.inactiveCount += Number(!person.active) - Number(known?.active === false);
     if (known) this.idsByToken.delete(known.qrToken);
     if (!person.deletedAt) this.idsByToken.set(person.qrToken, person.id);
     this.everyone = this.members = this.holdersOfName = undefined;
@@ -118,6 +113,13 @@ export class RoomView {
       }
     }
     return (this.holdersOfName.get(foldText(person.name)) ?? 0) > 1 ? person.externalId : null;
+  }
+
+  /** "Ana Lima", or for a namesake "Ana Lima (B2)". */
+  distinctName(participantId: string): string {
+    const person = this.people.get(participantId);
+    const externalId = this.namesakeId(person);
+    return externalId ? `${displayName(person)} (${externalId})` : displayName(person);
   }
 
   /** Newest first. */
