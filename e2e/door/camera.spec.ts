@@ -41,6 +41,14 @@ test('a card beside the preview is read only once the panel is wide enough to sh
   await expectResult(page, ana.name, 'green');
 });
 
+test('a card in the white frame does not hide one beside it', async ({ page, room }) => {
+  const [ana, ben] = room.people;
+  await lay(page, [ana, 0, 0]);
+  await expectCount(page, 1);
+  await lay(page, [ana, 0, 0], [ben, 260, 0]);
+  await expectResult(page, ben.name, 'green');
+});
+
 test('a light-on-dark card is read', async ({ page, room }) => {
   const color = { dark: '#eeeeee', light: '#111111' };
   await showImages(page, await QRCode.toDataURL(room.people[0].card, { width: 300, color }));

@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button, IconButton } from '@/components/ui/button';
 import { color, corner, space } from '@/constants/theme';
 import type { Camera } from '@/lib/scanner/camera/camera-contract';
+import { AIM_PERCENT } from '@/lib/scanner/camera/viewfinder';
 import type { Door } from '@/lib/scanner/door';
 
 import { ScanResults } from './scan-results';
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
     borderColor: color.onDark,
     borderRadius: corner.card,
     borderWidth: 2,
-    height: '64%',
+    height: `${AIM_PERCENT}%`,
     justifyContent: 'center',
   },
   stalled: {

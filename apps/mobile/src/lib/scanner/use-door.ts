@@ -67,13 +67,14 @@ export function useDoor({ roomId, date }: SessionKey, log: DoorLog): Door {
   return door;
 }
 
-/** The list may follow a frame later; the result on the camera must not wait for it. */
+/** The list follows a frame later, so that the result on the camera does not wait for it. */
 export function useRecentScans(door: Door): Scan[] {
   const [listed, setListed] = useState<{ door: Door; recent: Scan[] }>();
   useEffect(
     () =>
       door.state.subscribe(({ recent }, before) => {
-        if (recent !== before.recent) startTransition(() => setListed({ door, recent }));
+        if (recent === before.recent) return;
+        requestAnimationFrame(() => startTransition(() => setListed({ door, recent })));
       }),
     [door],
   );

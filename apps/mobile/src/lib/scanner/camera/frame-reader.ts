@@ -1,5 +1,6 @@
 import { STALL_MS } from './camera-contract';
-import { shownPart } from './viewfinder';
+import type { Codes } from './decode';
+import { aimedPart, shownPart, type Part } from './viewfinder';
 
 // Every frame is read while cards keep coming. Between queues, fewer are, to spare the battery.
 const ALERT_MS = 4000;
@@ -13,7 +14,7 @@ export type FrameListeners = {
 };
 
 /** Drawn straight from the video: by way of an ImageBitmap it takes twice as long. */
-function grabShownPart(video: HTMLVideoElement, pen: CanvasRenderingContext2D): ImageData | null {
+function drawShownPart(video: HTMLVideoElement, pen: CanvasRenderingContext2D): Part | null {
   const { x, y, width, height } = shownPart(
     { width: video.videoWidth, height: video.videoHeight },
     { width: video.clientWidth, height: video.clientHeight },
@@ -23,7 +24,7 @@ function grabShownPart(video: HTMLVideoElement, pen: CanvasRenderingContext2D): 
   const { canvas } = pen;
   if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
   pen.drawImage(video, -x, -y);
-  return pen.getImageData(0, 0, width, height);
+  return { x: 0, y: 0, width, height };
 }
 
 /**
@@ -32,39 +33,53 @@ function grabShownPart(video: HTMLVideoElement, pen: CanvasRenderingContext2D): 
  */
 export function readFrames(video: HTMLVideoElement, listeners: FrameListeners): () => void {
   const worker = new Worker(new URL('./decoder.worker', window.location.href));
-  const pen = document.createElement('canvas').getContext('2d', { willReadFrequently: true })!;
+  const canvas = document.createElement('canvas');
+  const pen = canvas.getContext('2d', { alpha: false, willReadFrequently: true })!;
   let reading = true;
   let withoutFrameMs = 0;
+  let inView: Codes = [];
 
   const nextFrame = (): Promise<unknown> =>
     new Promise((resolve) => video.requestVideoFrameCallback(resolve));
 
-  async function decode(): Promise<string[] | null> {
-    const frame = grabShownPart(video, pen);
-    if (!frame) return [];
-    const { data, width, height } = frame;
-    return new Promise((resolve) => {
-      worker.onmessage = (reply: MessageEvent<string[] | null>) => resolve(reply.data);
+  function decode({ x, y, width, height }: Part): Promise<Codes> {
+    const { data } = pen.getImageData(x, y, width, height);
+    return new Promise((resolve, reject) => {
+      worker.onmessage = ({ data: codes }: MessageEvent<Codes | null>) =>
+        codes ? resolve(codes) : reject(new Error('The decoder failed'));
       worker.postMessage({ data, width, height }, [data.buffer]);
     });
   }
 
+  /** Whether a code has come into view. The rest of the picture then waits for the next frame. */
+  async function readFrame(alert: boolean): Promise<boolean> {
+    const before = inView;
+    inView = [];
+    // An unread code ends a rest, but must not put off the next one for as long as it lies there.
+    const isNew = (code: string | null): boolean =>
+      !before.includes(code) && (code !== null || !alert);
+    const shown = drawShownPart(video, pen);
+    // The white frame comes first, since it is read in under half the time.
+    for (const part of shown ? [aimedPart(shown), shown] : []) {
+      const codes = await decode(part);
+      inView.push(...codes);
+      for (const text of codes) if (text !== null) listeners.onCode(text);
+      if (codes.some(isNew)) return true;
+    }
+    return false;
+  }
+
   async function read(): Promise<void> {
-    let inView: string[] = [];
     let alertUntil = performance.now() + ALERT_MS;
     await nextFrame();
     while (reading) {
       if (withoutFrameMs >= STALL_MS) listeners.onStall(false);
       withoutFrameMs = 0;
-      const due =
-        performance.now() < alertUntil
-          ? nextFrame()
-          : new Promise((resolve) => setTimeout(resolve, RESTING_GAP_MS)).then(nextFrame);
-      const codes = await decode();
-      if (!codes) return listeners.onDecoderFailure();
-      for (const text of codes) listeners.onCode(text);
-      if (codes.some((text) => !inView.includes(text))) alertUntil = performance.now() + ALERT_MS;
-      inView = codes;
+      const alert = performance.now() < alertUntil;
+      const due = alert
+        ? nextFrame()
+        : new Promise((resolve) => setTimeout(resolve, RESTING_GAP_MS)).then(nextFrame);
+      if (await readFrame(alert)) alertUntil = performance.now() + ALERT_MS;
       await due;
     }
   }
@@ -78,7 +93,7 @@ export function readFrames(video: HTMLVideoElement, listeners: FrameListeners): 
   }, CHECK_MS);
 
   worker.onerror = listeners.onDecoderFailure;
-  void read();
+  read().catch(listeners.onDecoderFailure);
 
   return () => {
     reading = false;

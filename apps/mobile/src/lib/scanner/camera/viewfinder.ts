@@ -2,13 +2,25 @@
 
 export type Size = { width: number; height: number };
 export type Point = { x: number; y: number };
+export type Part = Point & Size;
+
+/** The side of the white frame, as a percentage of the panel's height. */
+export const AIM_PERCENT = 64;
+
+function middleOf(whole: Size, width: number, height: number): Part {
+  return { x: (whole.width - width) >> 1, y: (whole.height - height) >> 1, width, height };
+}
 
 /** The middle of `frame` that is seen when it covers `panel`, in whole pixels of the frame. */
-export function shownPart(frame: Size, panel: Size): Point & Size {
+export function shownPart(frame: Size, panel: Size): Part {
   const scale = Math.max(panel.width / frame.width, panel.height / frame.height);
-  const width = Math.round(panel.width / scale);
-  const height = Math.round(panel.height / scale);
-  return { x: (frame.width - width) >> 1, y: (frame.height - height) >> 1, width, height };
+  return middleOf(frame, Math.round(panel.width / scale), Math.round(panel.height / scale));
+}
+
+/** What lies inside the white frame, of the picture that is shown. */
+export function aimedPart(shown: Size): Part {
+  const side = Math.ceil((shown.height * AIM_PERCENT) / 100);
+  return middleOf(shown, Math.min(side, shown.width), side);
 }
 
 /** Whether a code lies wholly in the panel, given its corners in the panel's own points. */
