@@ -76,8 +76,12 @@ export class Organizer {
     });
   }
 
-  async addRoom(name = 'Choir', people: (string | object)[] = THIRTEEN): Promise<SeededRoom> {
-    const op = roomOp({ name, ...LONG_AGO });
+  async addRoom(
+    name = 'Choir',
+    people: (string | object)[] = THIRTEEN,
+    entityId = randomUUID(),
+  ): Promise<SeededRoom> {
+    const op = { ...roomOp({ name, ...LONG_AGO }), entityId };
     await this.push([op]);
     return { id: op.entityId, op, people: await this.addPeople(op, people) };
   }
