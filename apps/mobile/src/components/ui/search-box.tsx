@@ -16,7 +16,7 @@ export function SearchBox({
       <TextInput
         role="searchbox"
         aria-label="Search"
-        placeholder="Search by name or ID"
+        placeholder="Name or ID"
         placeholderTextColor={color.quietText}
         autoCapitalize="none"
         autoCorrect={false}
