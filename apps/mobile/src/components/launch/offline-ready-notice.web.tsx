@@ -3,8 +3,7 @@ import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { isCachedForOffline, onCachedForOffline } from '@/lib/offline-cache.web';
-import { useLocal } from '@/lib/store/hooks';
-import { isComplete } from '@/lib/store/sync-record';
+import { useComplete } from '@/lib/store/hooks';
 
 const SEEN_KEY = 'qr-attendance/offline-ready-seen';
 
@@ -32,7 +31,7 @@ export function OfflineReadyNotice(): ReactElement | null {
     () => matchMedia('(pointer: coarse)').matches && !localStorage.getItem(SEEN_KEY),
   );
   const cached = useSyncExternalStore(onCachedForOffline, isCachedForOffline);
-  const complete = useLocal(({ record }) => isComplete(record));
+  const complete = useComplete();
   if (!wanted || !cached || !complete) return null;
 
   const dismiss = (): void => {

@@ -8,8 +8,7 @@ import { showToast } from '@/components/ui/toast';
 import { color, corner, space, tint } from '@/constants/theme';
 import type { PrintDocument, Progress } from '@/lib/print/document';
 import { releasePdf } from '@/lib/print/printer';
-import { useLocal } from '@/lib/store/hooks';
-import { isComplete } from '@/lib/store/sync-record';
+import { useComplete } from '@/lib/store/hooks';
 
 type Props = {
   label: string;
@@ -26,7 +25,7 @@ type Props = {
 /** Builds a document with its progress in view, and gives up if the screen is left. */
 export function PdfButton({ build, deliver, children, ...button }: Props): ReactElement {
   const [percent, setPercent] = useState<number | null>(null);
-  const complete = useLocal(({ record }) => isComplete(record));
+  const complete = useComplete();
   const job = useRef<AbortController>(null);
   useEffect(
     () => () => {

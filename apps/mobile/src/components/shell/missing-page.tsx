@@ -7,8 +7,7 @@ import { SyncNotices } from '@/components/sync/sync-notices';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { MessagePanel } from '@/components/ui/panel';
-
-import { useComplete } from './when-complete';
+import { useComplete } from '@/lib/store/hooks';
 
 export function MissingPage({
   what,

@@ -5,6 +5,7 @@ import { useWorkspace } from '../workspace/hooks';
 import type { LocalState } from './local-state';
 import type { RoomView } from './room-view';
 import { describeStorageError } from './storage';
+import { isComplete } from './sync-record';
 
 /** `select` must give a primitive, a row, or one of the views' cached lists: views change in place. */
 export function useLocal<T>(select: (state: LocalState) => T): T {
@@ -13,6 +14,10 @@ export function useLocal<T>(select: (state: LocalState) => T): T {
 
 export function useInRoom<T>(roomId: string, select: (room: RoomView) => T): T {
   return useLocal(({ view }) => select(view.in(roomId)));
+}
+
+export function useComplete(): boolean {
+  return useLocal(({ record }) => isComplete(record));
 }
 
 export type Loading = { loaded: boolean; error: string | null };
