@@ -3,9 +3,11 @@ import { join } from 'node:path';
 
 import { expect } from '@playwright/test';
 import { Capabilities, WebDriver } from 'selenium-webdriver';
-import { Executor, HttpClient } from 'selenium-webdriver/http';
+import { HttpClient } from 'selenium-webdriver/http';
 import { DriverService } from 'selenium-webdriver/remote';
 import which from 'which';
+
+import { TimedExecutor } from './timed-executor';
 
 export const PAPERS = {
   A4: { gtkName: 'iso_a4', width: 21, height: 29.7 },
@@ -85,7 +87,7 @@ export function startBrowser(name: EngineName, folder: string): Browser {
     })
     .build();
   const driver = WebDriver.createSession(
-    new Executor(service.start().then((url) => new HttpClient(url))),
+    new TimedExecutor(service.start().then((url) => new HttpClient(url))),
     new Capabilities(engine.capabilities(folder)),
     () => service.kill(),
   );
