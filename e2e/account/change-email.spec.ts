@@ -13,8 +13,6 @@ import {
   test,
 } from './fixtures';
 
-test.beforeEach(({ mailbox }) => void (mailbox.behaviour = 'accept'));
-
 async function askFor(page: Page, address: string, password = PASSWORD) {
   await field(page, 'New e-mail').fill(address);
   await field(page, 'Password').fill(password);

@@ -4,8 +4,7 @@ import { otherThan } from '../../src/lib/testing/mailbox';
 import { button, expect, shown } from '../support/app';
 import { codeField, confirmed, loseNextReply, openMyAccount, test } from './fixtures';
 
-test.beforeEach(async ({ page, organizer, mailbox }) => {
-  mailbox.behaviour = 'accept';
+test.beforeEach(async ({ page, organizer }) => {
   await page.clock.install();
   await organizer.signIn(page);
   await openMyAccount(page);

@@ -11,6 +11,8 @@ import { PASSWORD } from '../support/organizer';
 import { startServer } from '../support/server-process';
 
 interface TestFixtures {
+  /** The mailbox outlives a test, which may have left it refusing or hanging. */
+  mailAccepted: void;
   /** The code in the `nth` message to the organizer or to `address`, once it has arrived. */
   mailedCode: (nth?: number, address?: string) => Promise<string>;
 }
@@ -59,6 +61,13 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await server.dispose();
     },
     { scope: 'worker', timeout: 120_000 },
+  ],
+  mailAccepted: [
+    ({ mailbox }, provide) => {
+      mailbox.behaviour = 'accept';
+      return provide();
+    },
+    { auto: true },
   ],
   mailedCode: ({ mailbox, organizer }, provide) =>
     provide(async (nth = 1, address = organizer.email) => {

@@ -5,8 +5,7 @@ import { codeField, field, heading, submitSignIn, test } from './fixtures';
 
 const NEW_PASSWORD = 'battery staple';
 
-test.beforeEach(async ({ page, organizer, mailbox }) => {
-  mailbox.behaviour = 'accept';
+test.beforeEach(async ({ page, organizer }) => {
   await page.clock.install();
   await page.goto('/');
   await field(page, 'E-mail').fill(organizer.email);
