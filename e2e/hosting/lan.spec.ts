@@ -14,8 +14,8 @@ import { localName } from '../../src/host/lan/this-computer';
 import { expectAccessible } from '../support/accessibility';
 import { counter, expectSynced, openScanner, scan, shown } from '../support/app';
 import { installCamera } from '../support/camera';
+import { readCodes } from '../support/decoder';
 import { Organizer } from '../support/organizer';
-import { readCodes } from '../support/pdf';
 import { startLan, type RunningLan } from '../support/server-lan';
 
 const NAME = localName();

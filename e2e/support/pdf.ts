@@ -1,12 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { expect, type Page } from '@playwright/test';
 import { getDocumentProxy, renderPageAsImage } from 'unpdf';
-import { prepareZXingModule, readBarcodes, type ReadResult } from 'zxing-wasm/reader';
 
 import { CARD_MM } from '../../apps/mobile/src/lib/print/card-sheet';
+import { readCodes } from './decoder';
 
 const MM_PER_POINT = 25.4 / 72;
 const PIXELS_PER_MM = 6;
@@ -22,17 +19,6 @@ export async function printedPdf(page: Page, button: string, format = 'A4'): Pro
   await page.evaluate('window.printed');
   await expect(page.getByRole('progressbar')).toBeHidden();
   return page.pdf({ format });
-}
-
-let decoderLoaded = false;
-
-export async function readCodes(image: Uint8Array | ImageData): Promise<ReadResult[]> {
-  if (!decoderLoaded) {
-    const wasm = createRequire(`${process.cwd()}/`).resolve('zxing-wasm/reader/zxing_reader.wasm');
-    prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(await readFile(wasm)).buffer } });
-    decoderLoaded = true;
-  }
-  return readBarcodes(image, { formats: ['QRCode'] });
 }
 
 function linesOf(texts: PdfText[]): string[] {

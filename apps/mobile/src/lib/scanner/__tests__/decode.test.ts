@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-
 import QRCode from 'qrcode';
 import sharp, { type Sharp } from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { readBarcodes } from 'zxing-wasm/reader';
 
+import { loadDecoder } from '../../../../../../e2e/support/decoder';
 import { codesIn } from '../camera/decode';
 
 const CARDS = Array.from(
@@ -13,10 +11,7 @@ const CARDS = Array.from(
   (_, index) => `ATT1:0b0e7d3c-5a51-4c0e-9f43-6d2a1c8e7b90:${String(index * 7919).padEnd(22, 'q')}`,
 );
 
-beforeAll(async () => {
-  const wasm = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
-  prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(await readFile(wasm)).buffer } });
-});
+beforeAll(loadDecoder);
 
 async function picture(card: string, spoil: (code: Sharp) => Sharp) {
   const code = sharp(await QRCode.toBuffer(card, { width: 260 }));
