@@ -73,6 +73,13 @@ test('a new card in the white frame is told first, and one beside it a frame lat
   expect(listeners.onCode).toHaveBeenLastCalledWith('ATT1:ben');
 });
 
+test('at rest a frame is decoded once, as a whole', async () => {
+  await vi.advanceTimersByTimeAsync(UNTIL_RESTING_MS);
+  const decode = vi.spyOn(Decoder.prototype, 'postMessage');
+  await readOfThirtyFrames();
+  expect(decode.mock.calls.map(([{ height }]) => height)).toEqual(Array(10).fill(720));
+});
+
 test('a decoder that fails is reported once, and given no more frames', async () => {
   view.aimed = null;
   expect(await readOfThirtyFrames()).toBe(1);

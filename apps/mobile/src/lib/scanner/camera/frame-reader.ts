@@ -59,8 +59,9 @@ export function readFrames(video: HTMLVideoElement, listeners: FrameListeners): 
     const isNew = (code: string | null): boolean =>
       !before.includes(code) && (code !== null || !alert);
     const shown = drawShownPart(video, pen);
-    // The white frame comes first, since it is read in under half the time.
-    for (const part of shown ? [aimedPart(shown), shown] : []) {
+    if (!shown) return false;
+    // The white frame alone is read in under half the time. At rest, that is not worth the battery.
+    for (const part of alert ? [aimedPart(shown), shown] : [shown]) {
       const codes = await decode(part);
       inView.push(...codes);
       for (const text of codes) if (text !== null) listeners.onCode(text);
