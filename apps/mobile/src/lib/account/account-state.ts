@@ -8,7 +8,7 @@ import { request, type Call } from '../api/request';
 import { serverAddress } from '../api/server-address';
 import type { LocalStore } from '../store/local-store';
 import { describeStorageError, readStored } from '../store/storage';
-import { openStore, openWorkspace, type Workspace } from '../workspace/workspace';
+import { eraseStore, openStore, openWorkspace, type Workspace } from '../workspace/workspace';
 import { onVaultChangedElsewhere, readVault, writeVault } from './credential-vault';
 
 // One stored value, so that no kill can pair one account's token with another's queue.
@@ -88,17 +88,29 @@ export function enterAccount(credentials: { user: User; token: string }): Promis
   return revise(() => credentials);
 }
 
+function unlessSignedIn<Result>(
+  userId: string,
+  work: () => Promise<Result>,
+): Promise<Result | null> {
+  return turn.runExclusive(async () =>
+    (await readCredentials())?.user.id === userId ? null : work(),
+  );
+}
+
 /** Lends the data of an account that is not signed in. Null, with nothing done, if it is. */
 export function withClosedStore<Result>(
   userId: string,
   work: (store: LocalStore) => Promise<Result>,
 ): Promise<Result | null> {
-  return turn.runExclusive(async () => {
-    if ((await readCredentials())?.user.id === userId) return null;
+  return unlessSignedIn(userId, async () => {
     const store = await openStore(userId);
     // It refuses to close twice, and `work` may have closed it.
     return work(store).finally(() => store.close('never').catch(() => {}));
   });
+}
+
+export async function eraseClosedStore(userId: string): Promise<void> {
+  await unlessSignedIn(userId, () => eraseStore(userId));
 }
 
 /** Closes this account, and never one that has taken its place meanwhile. */
@@ -107,7 +119,7 @@ export async function leaveAccount(
   userId = accountState.getState().workspace?.userId,
 ): Promise<void> {
   await revise((known) => (known?.user.id === userId ? null : known));
-  if (userId && erase === 'always') await withClosedStore(userId, (store) => store.close(erase));
+  if (userId && erase === 'always') await eraseClosedStore(userId);
 }
 
 /** Changes what is stored for this account, unless it has been signed out meanwhile. */

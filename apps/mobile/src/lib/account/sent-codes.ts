@@ -32,12 +32,11 @@ export function accountNote(
   { store }: Workspace,
   key: 'confirmation-code' | 'new-address-code',
 ): CodeNote {
-  const { storage } = store.device;
   return {
     key,
-    read: async () => (await storage.exclusive((access) => access.getMany([key])))[0],
+    read: async () => (await store.withStorage((access) => access.getMany([key])))[0],
     write: (value) =>
-      storage.exclusive((access) =>
+      store.withStorage((access) =>
         value ? access.setMany([[key, value]]) : access.removeMany([key]),
       ),
   };

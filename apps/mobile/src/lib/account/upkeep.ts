@@ -6,7 +6,7 @@ import { CallError } from '../api/call-error';
 import { request } from '../api/request';
 import { serverAddress } from '../api/server-address';
 import type { Workspace } from '../workspace/workspace';
-import { accountState, leaveAccount, withClosedStore } from './account-state';
+import { accountState, eraseClosedStore, leaveAccount, withClosedStore } from './account-state';
 import {
   deletionNews,
   forgetCopy,
@@ -123,7 +123,7 @@ export async function dismissDeletionNews(): Promise<void> {
 
 /** On the organizer's word. */
 export async function eraseCopy({ userId }: KeptCopy): Promise<void> {
-  await withClosedStore(userId, (store) => store.close('always'));
+  await eraseClosedStore(userId);
   await forgetCopy(userId);
   await publish();
 }

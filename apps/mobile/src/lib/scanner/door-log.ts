@@ -52,8 +52,8 @@ export class DoorLog {
   }
 
   static async open(store: LocalStore, roomId: string, askedDate?: string): Promise<DoorLog> {
-    const [stored] = await store.device.storage
-      .exclusive((access) => access.getMany([keyOf(roomId)]))
+    const [stored] = await store
+      .withStorage((access) => access.getMany([keyOf(roomId)]))
       .catch(() => [null]);
     return new DoorLog(store, roomId, readStored(logRecord, stored) ?? EMPTY, askedDate);
   }
@@ -100,10 +100,10 @@ export class DoorLog {
   /** Changes that come while a write waits its turn go with it. A failed one goes with the next. */
   private save(change: Partial<LogRecord>): void {
     this.record = { ...this.record, ...change };
-    this.saving ??= this.store.device.storage
-      .exclusive(async (access) => {
+    this.saving ??= this.store
+      .withStorage(async (access) => {
         this.saving = undefined;
-        // Signing out erases the account's keys, and then closes the scanner.
+        // Signing out in another tab may erase the account's keys before this scanner closes.
         if (this.record.left && (await access.keys(this.key)).length === 0) return;
         await access.setMany([[this.key, JSON.stringify(this.record)]]);
       })

@@ -54,6 +54,11 @@ export class LocalStore {
     return store;
   }
 
+  /** Without opening the store, which would write to it. */
+  static erase(device: Device): Promise<void> {
+    return new LocalStore(device).close('always');
+  }
+
   get view(): AccountView {
     return this.state.getState().view;
   }
@@ -183,6 +188,12 @@ export class LocalStore {
     return this.inTurn(() => this.withServerRows((stored) => stored[which]()));
   }
 
+  /** For notes kept beside the rows. One that came after closing would outlast the erasure. */
+  async withStorage<T>(work: (access: StorageAccess) => Promise<T>): Promise<T> {
+    this.refuseIfClosed();
+    return this.device.storage.exclusive(work);
+  }
+
   /** Ends all writing. `erase` says what happens to the account's data on this device. */
   close(erase: 'never' | 'unless-ops-wait' | 'always'): Promise<void> {
     return this.inTurn(async () => {
@@ -198,9 +209,13 @@ export class LocalStore {
     });
   }
 
+  private refuseIfClosed(): void {
+    if (this.closed) throw new Error('This account has been signed out');
+  }
+
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
     return this.turn.runExclusive(() => {
-      if (this.closed) throw new Error('This account has been signed out');
+      this.refuseIfClosed();
       return work();
     });
   }

@@ -1,7 +1,7 @@
 import { newId, randomBytes } from '../device/random';
 import { Actions } from '../store/actions';
 import { openDeviceStorage } from '../store/device-storage';
-import { LocalStore } from '../store/local-store';
+import { LocalStore, type Device } from '../store/local-store';
 import { watchLink } from '../sync/link-watch';
 import { SyncClient, type Caller } from '../sync/sync-client';
 import { SyncScheduler } from '../sync/sync-scheduler';
@@ -17,8 +17,16 @@ export type Workspace = {
   close: LocalStore['close'];
 };
 
+function deviceOf(userId: string): Device {
+  return { storage: openDeviceStorage(userId), clock: () => Date.now(), newId };
+}
+
 export function openStore(userId: string): Promise<LocalStore> {
-  return LocalStore.open({ storage: openDeviceStorage(userId), clock: () => Date.now(), newId });
+  return LocalStore.open(deviceOf(userId));
+}
+
+export function eraseStore(userId: string): Promise<void> {
+  return LocalStore.erase(deviceOf(userId));
 }
 
 export async function openWorkspace(userId: string, call: Caller): Promise<Workspace> {

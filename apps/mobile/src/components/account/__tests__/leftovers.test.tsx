@@ -5,7 +5,9 @@ import * as SecureStore from 'expo-secure-store';
 import { createAccount, signOut } from '@/lib/account/account-calls';
 import { accountState, leaveAccount } from '@/lib/account/account-state';
 import { keptCopies } from '@/lib/account/leftovers';
-import { keepUp, leftoverState, sendCopy } from '@/lib/account/upkeep';
+import { accountNote, noteBroughtCode } from '@/lib/account/sent-codes';
+import { eraseDeletedAccount, keepUp, leftoverState, sendCopy } from '@/lib/account/upkeep';
+import { DoorLog } from '@/lib/scanner/door-log';
 
 import { answers, callsTo, ok, open, press, refusal, restart, user, withPhone } from './phone';
 
@@ -90,6 +92,30 @@ describe('the last copy', () => {
     expect(waiting()).toEqual([]);
     expect(await keysOfAna()).not.toEqual([]);
     expect(screen.queryByText(/earlier rooms/)).toBeNull();
+  });
+});
+
+describe('an erased account', () => {
+  it('gets no address back from a request for a code that ends late', async () => {
+    const note = accountNote(workspace(), 'confirmation-code');
+    await eraseDeletedAccount(user.id);
+    await noteBroughtCode(note, user.email);
+    expect(await keysOfAna()).toEqual([]);
+  });
+
+  it('gets no recent scans back from a scan that ends late', async () => {
+    const { store } = workspace();
+    const log = await DoorLog.open(store, store.view.rooms()[0].id);
+    await eraseDeletedAccount(user.id);
+    log.noteActivity('2020-01-06');
+    expect(await store.device.storage.exclusive((access) => access.keys(''))).toEqual([]);
+  });
+
+  it('is not written to when it is erased again', async () => {
+    await eraseDeletedAccount(user.id);
+    jest.mocked(AsyncStorage.multiSet).mockClear();
+    await eraseDeletedAccount(user.id);
+    expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
   });
 });
 
