@@ -16,6 +16,9 @@ import type { Organizer, SeededRoom } from '../support/organizer';
 import { expectCount, expectResult, recentScans, test } from './fixtures';
 
 const QUESTION = 'Which day are you marking?';
+const PAUSED = 'Paused while you choose the date';
+// Long enough for a card to be read on each day that is passed.
+const SLOWLY = { delay: 400 };
 
 async function presentOn(page: Page, organizer: Organizer, room: SeededRoom) {
   await expectSynced(page);
@@ -109,6 +112,45 @@ test.describe('on the evening of 5 January', () => {
     await expect(shown(page, 'Fri 2 Jan')).toBeVisible();
     await expect(recentScans(page)).toHaveCount(1);
   });
+
+  test('a card under the calendar is marked on the day picked, and on none passed', async ({
+    page,
+    organizer,
+    room,
+  }) => {
+    await page.getByLabel('Date').click();
+    await expect(shown(page, PAUSED)).toBeVisible();
+    await showCodes(page, room.people[0].card);
+    // The calendar takes no key until it has drawn itself, which the page cannot see.
+    await expect(async () => {
+      await page.keyboard.press('ArrowLeft', SLOWLY);
+      expect((await page.getByLabel('Date').inputValue()) <= '2026-01-02').toBe(true);
+    }).toPass();
+    await page.keyboard.press('Enter');
+    await expectCount(page, 1);
+    const picked = await page.getByLabel('Date').inputValue();
+    expect(await presentOn(page, organizer, room)).toEqual([picked]);
+  });
+
+  for (const [ending, end] of Object.entries({
+    Enter: (page: Page) => page.keyboard.press('Enter'),
+    'a tap on the camera': (page: Page) => shown(page, PAUSED).click(),
+  })) {
+    test(`a card in view is marked on a typed date only after ${ending}`, async ({
+      page,
+      organizer,
+      room,
+    }) => {
+      await showCodes(page, room.people[0].card);
+      await expectCount(page, 1);
+      await page.getByLabel('Date').pressSequentially('01022025', SLOWLY);
+      await expectCount(page, 0);
+      await end(page);
+      await expectCount(page, 1);
+      await expect(shown(page, PAUSED)).toBeHidden();
+      expect(await presentOn(page, organizer, room)).toEqual(['2025-01-02', '2026-01-05']);
+    });
+  }
 
   test('a future date is refused in words, unless its session has begun elsewhere', async ({
     page,

@@ -19,20 +19,22 @@ import { ScanResults } from './scan-results';
 const REST_OF_SCREEN = 380;
 const HEIGHT = { least: 120, most: 340 };
 
-const BLOCKED = {
+const HINTS = {
+  'choosing day': 'Paused while you choose the date. Tap here to go on',
+  undone: 'Taken back. To scan that card again, move it away first',
   'shown card': 'Move this card away, or the next may not be read',
   'hidden card': 'A card just outside the picture is in the way. Move it',
 };
 
-export function CameraPanel({ camera, door }: { camera: Camera; door: Door }): ReactElement {
+type Props = { camera: Camera; door: Door; choosingDay: boolean };
+
+export function CameraPanel({ camera, door, choosingDay }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const spare = useWindowDimensions().height - top - bottom - REST_OF_SCREEN;
   const height = Math.min(HEIGHT.most, Math.max(HEIGHT.least, spare));
   const undoneInView = useStore(door.state, (state) => state.undoneInView);
   const { preview, stalled, blockedBy, torch, switchCamera } = camera;
-  const hint = undoneInView
-    ? 'Taken back. To scan that card again, move it away first'
-    : blockedBy && BLOCKED[blockedBy];
+  const hindrance = choosingDay ? 'choosing day' : undoneInView ? 'undone' : blockedBy;
   return (
     <View role="group" aria-label="Camera" style={[styles.panel, { height }]}>
       {preview}
@@ -51,9 +53,9 @@ export function CameraPanel({ camera, door }: { camera: Camera; door: Door }): R
       )}
       <ScanResults door={door} />
       <View style={styles.top}>
-        {hint ? (
+        {hindrance ? (
           <AppText role="alert" kind="label" ink="onDark" style={styles.hint}>
-            {hint}
+            {HINTS[hindrance]}
           </AppText>
         ) : null}
         {switchCamera && (

@@ -55,7 +55,8 @@ type Props = { date: string; log: DoorLog; onDate: (date: string) => void };
 export function Scanner({ date, log, onDate }: Props): ReactElement {
   const workspace = useWorkspace();
   const room = useRoom();
-  const door = useDoor({ roomId: room.id, date }, log);
+  const [choosingDay, setChoosingDay] = useState(false);
+  const door = useDoor({ roomId: room.id, date }, log, choosingDay);
   const { day } = door;
   const loading = useDays(room.id, [date]);
   const stale = useStore(door.state, (state) => state.stale);
@@ -71,7 +72,10 @@ export function Scanner({ date, log, onDate }: Props): ReactElement {
   const crowded = useKeyboardUp() && searching;
   useCloseSync();
 
-  const finish = (): Promise<boolean> => door.pauseFor(() => confirmFinish(workspace, day));
+  function finish(): Promise<boolean> {
+    const resume = door.pause();
+    return confirmFinish(workspace, day).finally(resume);
+  }
 
   async function finishAndSumUp(): Promise<void> {
     if (await finish()) router.replace(`/room/${room.id}/session/${date}?summary=1`);
@@ -123,10 +127,12 @@ export function Scanner({ date, log, onDate }: Props): ReactElement {
       closeTo={`/room/${room.id}`}
       pinned={
         <>
-          <Tally day={day} onDate={onDate} />
+          <Tally day={day} onChange={onDate} choosing={choosingDay} onChoosing={setChoosingDay} />
           {!stale && <KeepAwake />}
           {!stale && byHand && <SearchBox value={list.query} onChange={search} />}
-          {!stale && !byHand && <CameraPanel camera={camera} door={door} />}
+          {!stale && !byHand && (
+            <CameraPanel camera={camera} door={door} choosingDay={choosingDay} />
+          )}
         </>
       }
       items={stale ? [] : byHand ? list.ids : recent}

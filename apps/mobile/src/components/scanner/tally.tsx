@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import type { DayChipProps } from '@/components/ui/day-face';
 import { DayChip } from '@/components/ui/day-picker';
 import { space } from '@/constants/theme';
 import { useDayCounts } from '@/lib/sessions/use-day-counts';
@@ -19,10 +20,10 @@ function Counter(day: SessionKey): ReactElement {
   );
 }
 
-type Props = { day: SessionKey; onDate: (date: string) => void };
+type Props = { day: SessionKey } & Pick<DayChipProps, 'onChange' | 'choosing' | 'onChoosing'>;
 
 /** The counter, and the date that it counts. */
-export function Tally({ day, onDate }: Props): ReactElement {
+export function Tally({ day, ...choice }: Props): ReactElement {
   const today = useToday();
   return (
     <View style={styles.tally}>
@@ -33,7 +34,7 @@ export function Tally({ day, onDate }: Props): ReactElement {
         today={today}
         max={today}
         tone={day.date === today ? 'blue' : 'amber'}
-        onChange={onDate}
+        {...choice}
       />
     </View>
   );

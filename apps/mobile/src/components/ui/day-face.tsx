@@ -16,7 +16,13 @@ export type DayPickerProps = {
   max?: string;
 };
 
-export type DayChipProps = DayPickerProps & { today: string; tone?: Tint };
+export type DayChipProps = DayPickerProps & {
+  today: string;
+  tone?: Tint;
+  /** The calendar is open or a date is being typed, so `value` may not be the day that is meant. */
+  choosing: boolean;
+  onChoosing: (choosing: boolean) => void;
+};
 
 /** "Today, 6 Jan", "Tue 5 Jan", or in another year "Thu 31 Dec 2026". */
 export function dayInWords(day: string, today: string): string {

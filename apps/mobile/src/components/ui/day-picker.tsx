@@ -29,33 +29,54 @@ function pickerOptions({ value, onChange, min, max }: DayPickerProps): PickerOpt
   };
 }
 
+/** iOS's calendar reports each month that its wheel stops on, so only Done passes a day on. */
+function CalendarDialog({
+  onClose,
+  ...props
+}: DayPickerProps & { onClose: () => void }): ReactElement {
+  const [day, setDay] = useState(props.value);
+  return (
+    <Dialog
+      title={props.label}
+      buttons={[
+        { label: 'Cancel', onPress: onClose },
+        { label: 'Done', look: 'solid', onPress: () => props.onChange(day) },
+      ]}
+      onDismiss={onClose}
+    >
+      <DateTimePicker
+        {...pickerOptions({ ...props, value: day, onChange: setDay })}
+        accentColor={color.brand}
+        display="inline"
+      />
+    </Dialog>
+  );
+}
+
 /** A day in words, which opens the calendar. */
 export function DayChip(props: DayChipProps): ReactElement {
-  const { label, value, today, onChange } = props;
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
-  const picker = pickerOptions({
-    ...props,
-    onChange(day) {
-      close();
-      onChange(day);
-    },
-  });
+  const { label, value, today, choosing, onChoosing } = props;
+  const android = Platform.OS === 'android';
+  const close = (): void => onChoosing(false);
+
+  function pick(day: string): void {
+    props.onChange(day);
+    close();
+  }
+
+  function open(): void {
+    onChoosing(true);
+    if (!android) return;
+    const picker = pickerOptions({ ...props, onChange: pick });
+    DateTimePickerAndroid.open({ ...picker, onDismiss: close, onError: close });
+  }
+
   return (
     <>
-      <Tap
-        aria-label={`${label}: ${dayInWords(value, today)}`}
-        onPress={() =>
-          Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true)
-        }
-      >
+      <Tap aria-label={`${label}: ${dayInWords(value, today)}`} onPress={open}>
         <DayFace {...props} />
       </Tap>
-      {open && (
-        <Dialog title={label} buttons={[{ label: 'Cancel', onPress: close }]} onDismiss={close}>
-          <DateTimePicker {...picker} accentColor={color.brand} display="inline" />
-        </Dialog>
-      )}
+      {choosing && !android && <CalendarDialog {...props} onChange={pick} onClose={close} />}
     </>
   );
 }

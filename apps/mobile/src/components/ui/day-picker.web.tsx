@@ -13,6 +13,7 @@ import { color, corner, inputSurface } from '@/constants/theme';
 import { AppText } from './app-text';
 import { DayFace, type DayChipProps, type DayPickerProps } from './day-face';
 import { showToast } from './toast';
+import { useDayChoosing } from './use-day-choosing.web';
 
 type DayInput = { input: ComponentProps<'input'>; fault: string | null };
 
@@ -52,11 +53,13 @@ export function DayChip(props: DayChipProps): ReactElement {
     if (fault) showToast(fault, { tone: 'amber' });
   }, [fault]);
   const [ringed, setRinged] = useState(false);
+  const watched = useDayChoosing(props.onChoosing);
   return (
     <View style={[styles.chip, ringed && styles.ring]} onBlur={() => setRinged(false)}>
       <DayFace {...props} />
       <input
         {...input}
+        ref={watched}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onKeyUp={() => setRinged(true)}
         style={unseen}

@@ -27,7 +27,7 @@ export class Door {
   /** What came of each code that is still in view. */
   private readonly outcomes = new Map<string, Scan>();
   private inOrder = Promise.resolve();
-  private paused = false;
+  private pauses = 0;
   private signal?: (scan: Scan) => void;
 
   constructor(
@@ -57,7 +57,7 @@ export class Door {
 
   /** Give it every code that the camera sees, as often as it sees it. */
   see(text: string): void {
-    if (this.paused || this.log.isStale(this.day.date)) {
+    if (this.pauses > 0 || this.log.isStale(this.day.date)) {
       // A new card is read when the pause ends, and one that was read before is not.
       if (this.gate.isInView(text)) this.gate.admits(text);
       return;
@@ -70,14 +70,10 @@ export class Door {
     this.inOrder = this.inOrder.then(async () => this.show(text, await scanning));
   }
 
-  /** Takes no card while `work` lasts, as under a dialog. */
-  async pauseFor<T>(work: () => Promise<T>): Promise<T> {
-    this.paused = true;
-    try {
-      return await work();
-    } finally {
-      this.paused = false;
-    }
+  /** Takes no card, as under a dialog, until the returned function is called. */
+  pause(): () => void {
+    this.pauses++;
+    return () => void this.pauses--;
   }
 
   /** The organizer marked someone, or said that this day is still meant. */

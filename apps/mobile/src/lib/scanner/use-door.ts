@@ -5,7 +5,7 @@ import {
   notificationAsync,
   NotificationFeedbackType,
 } from 'expo-haptics';
-import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useWorkspace } from '../workspace/hooks';
@@ -42,7 +42,7 @@ export function useDoorLog(roomId: string, askedDate: string | undefined): DoorL
   return log;
 }
 
-export function useDoor({ roomId, date }: SessionKey, log: DoorLog): Door {
+export function useDoor({ roomId, date }: SessionKey, log: DoorLog, paused: boolean): Door {
   const workspace = useWorkspace();
   const muted = useScannerPreferences((preferences) => preferences.muted);
   const speaker = useRef<Speaker>(null);
@@ -64,6 +64,8 @@ export function useDoor({ roomId, date }: SessionKey, log: DoorLog): Door {
     () => door.open((scan) => signal(wordScan(workspace.store.view, scan), speaker.current)),
     [door, workspace],
   );
+  // A later effect would let a new day's door see a frame first.
+  useLayoutEffect(() => (paused ? door.pause() : undefined), [door, paused]);
   return door;
 }
 

@@ -1,5 +1,6 @@
-import { cardText, today, type User } from '@qr-attendance/rules';
+import { cardText, shortDay, today, type User } from '@qr-attendance/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import axios from 'axios';
 import { setAudioModeAsync } from 'expo-audio';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
@@ -387,6 +388,36 @@ test('left open overnight, it stops the camera and asks; finishing starts today'
   ]);
   expect([yesterday, today()].map((date) => room.days.get(date)?.presentCount)).toEqual([1, 1]);
 });
+
+test.each(['ios', 'android'] as const)(
+  'on %s no card is read under the calendar, and the day that is picked gets it',
+  async (system) => {
+    Platform.OS = system;
+    const opened = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+    const calendar = () =>
+      opened.mock.lastCall?.[0] ?? screen.UNSAFE_getByProps({ display: 'inline' }).props;
+    await openScanner();
+    await press(`Date: Today, ${shortDay(today())}`);
+    await see(cards[0]);
+    if (system === 'ios') {
+      act(() => calendar().onValueChange({}, new Date(2020, 0, 20)));
+      await see(cards[0]);
+    }
+    act(() => calendar().onValueChange({}, new Date(2020, 0, 6)));
+    if (system === 'ios') await press('Done');
+    await see(cards[0]);
+    expect(workspace().store.view.in(roomId).sessionList()).toMatchObject([{ date: '2020-01-06' }]);
+    expect(screen.queryByText('Cancel')).toBeNull();
+
+    await press('Date: Mon 6 Jan 2020');
+    await see(cards[1]);
+    expect(counter()).toHaveTextContent('present 1 / total 13');
+    if (system === 'ios') await press('Cancel');
+    else act(() => calendar().onDismiss());
+    await see(cards[1]);
+    expect(counter()).toHaveTextContent('present 2 / total 13');
+  },
+);
 
 test('green and the tick wait for the write, and a failed write is red', async () => {
   await openScanner();

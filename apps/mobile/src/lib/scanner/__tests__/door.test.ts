@@ -107,14 +107,15 @@ describe('results', () => {
     expect([present(), state().undoneInView, state().recent.length]).toEqual([1, false, 1]);
   });
 
-  test('during a pause a new card waits, and one read before is not read again', async () => {
+  test('until every pause has ended a new card waits, and one read before is not read again', async () => {
     const { cards, openDoor } = await setUp();
     const { door, see, signalled } = await openDoor();
     await see(cards[0]);
-    await door.pauseFor(async () => {
+    for (const resume of [door.pause(), door.pause()]) {
       for (let frame = 0; frame < 5; frame++) await pass(1000).then(() => see(cards[0], cards[1]));
       expect(signalled).toHaveLength(1);
-    });
+      resume();
+    }
     await see(cards[0], cards[1]);
     expect(signalled).toEqual(['Singer 1: Present', 'Singer 2: Present']);
   });
