@@ -43,7 +43,8 @@ test('a term full of mishaps, each put right, ends in a report that is exactly t
   const detail = (device: Page, date: string) => device.goto(`${path}/session/${date}`);
   const editor = (device: Page, { id }: typeof ana) => device.goto(`${path}/participant/${id}`);
   async function door(device: Page, date: string) {
-    await device.goto(`${path}/scan?date=${date}`);
+    await device.goto(`${path}/scan`);
+    await device.getByLabel('Date').fill(date);
     await expect(counter(device)).toBeVisible();
   }
   async function sync(...devices: Page[]) {

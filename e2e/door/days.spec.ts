@@ -99,6 +99,28 @@ test.describe('on the evening of 5 January', () => {
     expect(await presentOn(page, organizer, room)).toEqual(['2026-01-05', '2026-01-05']);
   });
 
+  test('a bookmark of the scanner asks a week later, and Continue scanning does not', async ({
+    page,
+    organizer,
+    room,
+  }) => {
+    const [ana, ben] = room.people;
+    await scan(page, ana);
+    const bookmark = page.url();
+    await finish(page);
+    await page.clock.setSystemTime(new Date('2026-01-12T19:00Z'));
+    await page.goto(bookmark);
+    await showCodes(page, ben.card);
+    await button(page, 'Start today').click();
+    await expectResult(page, ben.name, 'green');
+    expect(await presentOn(page, organizer, room)).toEqual(['2026-01-05', '2026-01-12']);
+
+    await page.goto(`${organizer.url}/room/${room.id}/session/2026-01-05`);
+    await button(page, 'Continue scanning').click();
+    await scan(page, ben);
+    await expectCount(page, 2);
+  });
+
   test('another date reads the card in view again, and outlives a reload', async ({
     page,
     organizer,

@@ -12,6 +12,7 @@ import { ListPage } from '@/components/ui/page';
 import { MessagePanel } from '@/components/ui/panel';
 import { SearchBox } from '@/components/ui/search-box';
 import { space } from '@/constants/theme';
+import { DoorLog } from '@/lib/scanner/door-log';
 import { useDayCounts } from '@/lib/sessions/use-day-counts';
 import { useDayList } from '@/lib/sessions/use-day-list';
 import { useCloseSync } from '@/lib/sync/hooks';
@@ -43,6 +44,12 @@ export function SessionDetail({ session, summary }: Props): ReactElement {
   const sessions = `/room/${roomId}/sessions` as const;
   const buttons = <SessionButtons day={day} markCount={loaded ? present + absent : null} />;
   useCloseSync();
+
+  async function continueScanning(): Promise<void> {
+    await DoorLog.choose(workspace.store, day);
+    router.replace(`/room/${roomId}/scan?date=${date}`);
+  }
+
   return (
     <ListPage<string | Correction>
       overline={room.name}
@@ -77,7 +84,7 @@ export function SessionDetail({ session, summary }: Props): ReactElement {
           <Button
             look="soft"
             label="Continue scanning"
-            onPress={() => router.replace(`/room/${roomId}/scan?date=${date}`)}
+            onPress={continueScanning}
             style={styles.button}
           />
           {status === 'open' ? (

@@ -1,4 +1,4 @@
-import { dayOf } from '@qr-attendance/rules';
+import { dayOf, type SessionKey } from '@qr-attendance/rules';
 import * as z from 'zod';
 
 import type { LocalStore } from '../store/local-store';
@@ -15,14 +15,12 @@ const logRecord = z.object({
   date: z.string(),
   /** When the organizer last chose that date or marked someone on it, by the device's clock. */
   activeAt: z.number(),
-  /** They closed the scanner or changed its date, which a reload or a kill does not do. */
-  left: z.boolean(),
   /** Newest first. */
   scans: z.array(scanRecord),
 });
 type LogRecord = z.output<typeof logRecord>;
 
-const EMPTY: LogRecord = { date: '', activeAt: 0, left: true, scans: [] };
+const EMPTY: LogRecord = { date: '', activeAt: 0, scans: [] };
 
 /** One room's roll call on this device, kept for a reload. No mark depends on it. */
 export class DoorLog {
@@ -46,9 +44,10 @@ export class DoorLog {
       record.date === dayOf(now - LONG_PAUSE_MS) &&
       now - record.activeAt < LONG_PAUSE_MS &&
       store.view.in(roomId).sessions.get(record.date)?.status === 'open';
+    if (!ranPastMidnight) return;
+    this.firstDate = record.date;
     // Either day may be meant, so it opens as after a long pause, which asks.
-    this.record = { ...record, activeAt: 0, left: !ranPastMidnight };
-    if (ranPastMidnight) this.firstDate = record.date;
+    this.save({ activeAt: 0 });
   }
 
   static async open(store: LocalStore, roomId: string, askedDate?: string): Promise<DoorLog> {
@@ -58,26 +57,25 @@ export class DoorLog {
     return new DoorLog(store, roomId, readStored(logRecord, stored) ?? EMPTY, askedDate);
   }
 
-  /** Whether marks would now go to a past day that nobody has lately chosen. */
-  isStale(date: string): boolean {
-    const { left, activeAt } = this.record;
-    const now = this.store.device.clock();
-    if (left || this.record.date !== date) return false;
-    return now - activeAt >= LONG_PAUSE_MS && date < dayOf(now);
+  /** For a day that the organizer chose on another screen, so that the scanner does not ask. */
+  static async choose(store: LocalStore, { roomId, date }: SessionKey): Promise<void> {
+    (await DoorLog.open(store, roomId, date)).noteActivity(date);
   }
 
-  /** After a reload the roll call goes on as it was, with its pause. */
+  /** Whether marks would now go to a past day that nobody has lately chosen. */
+  isStale(date: string): boolean {
+    const now = this.store.device.clock();
+    const latelyChosen = this.record.date === date && now - this.record.activeAt < LONG_PAUSE_MS;
+    return !latelyChosen && date < dayOf(now);
+  }
+
+  /** Opening a past day is no choice of it: the address may come from a bookmark or an old tab. */
   enter(date: string): void {
-    if (this.record.left || this.record.date !== date) this.noteActivity(date);
-    else this.save({});
+    if (date >= dayOf(this.store.device.clock())) this.noteActivity(date);
   }
 
   noteActivity(date: string): void {
-    this.save({ date, activeAt: this.store.device.clock(), left: false });
-  }
-
-  leave(): void {
-    this.save({ left: true });
+    this.save({ date, activeAt: this.store.device.clock() });
   }
 
   scansOn(date: string): Scan[] {
@@ -101,11 +99,9 @@ export class DoorLog {
   private save(change: Partial<LogRecord>): void {
     this.record = { ...this.record, ...change };
     this.saving ??= this.store
-      .withStorage(async (access) => {
+      .withStorage((access) => {
         this.saving = undefined;
-        // Signing out in another tab may erase the account's keys before this scanner closes.
-        if (this.record.left && (await access.keys(this.key)).length === 0) return;
-        await access.setMany([[this.key, JSON.stringify(this.record)]]);
+        return access.setMany([[this.key, JSON.stringify(this.record)]]);
       })
       .catch(() => (this.saving = undefined));
   }

@@ -51,7 +51,6 @@ export class Door {
     return () => {
       this.signal = undefined;
       clearInterval(timer);
-      this.log.leave();
     };
   }
 

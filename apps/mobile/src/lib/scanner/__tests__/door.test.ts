@@ -145,6 +145,16 @@ describe('recent scans', () => {
     expect([shown(), recent()]).toEqual([['Singer 1: Already marked'], ['Singer 1: Present']]);
   });
 
+  test('open as 0.2.0 stored them, with their day', async () => {
+    const { phone, roomId, openDoor } = await setUp();
+    const date = '2025-12-29';
+    const scans = [{ id: '1', date, at: new Date().toISOString(), outcome: 'unknown' }];
+    const stored = { date, activeAt: Date.now(), left: false, scans };
+    phone.disk.values.set(`door/${roomId}`, JSON.stringify(stored));
+    const { recent, state } = await openDoor(date);
+    expect([recent(), state().stale]).toEqual([['Unknown code'], false]);
+  });
+
   test('hold no name or code, and are erased with the account', async () => {
     const { phone, roomId, people, cards, openDoor } = await setUp();
     const { see, close } = await openDoor();
@@ -183,7 +193,8 @@ describe('the day', () => {
   test.each([
     ['23:58', 'killed', '2026-01-06T00:05', MONDAY, MONDAY, false],
     ['18:00', 'killed', '2026-01-06T08:00', MONDAY, MONDAY, true],
-    ['18:00', 'closed', '2026-01-06T08:00', MONDAY, MONDAY, false],
+    ['18:00', 'closed', '2026-01-06T08:00', MONDAY, MONDAY, true],
+    ['09:00', 'closed', `${MONDAY}T09:05`, '2025-12-29', '2025-12-29', true],
     ['18:00', 'killed', '2026-01-06T08:00', undefined, '2026-01-06', false],
     ['23:58', 'killed', '2026-01-06T00:05', undefined, MONDAY, true],
     ['23:58', 'closed', '2026-01-06T00:05', undefined, MONDAY, true],
@@ -200,8 +211,11 @@ describe('the day', () => {
   });
 
   test('entering last week just now does not make it the next roll call’s date', async () => {
-    const { cards, openDoor } = await setUp();
-    await (await openDoor('2025-12-29')).see(cards[0]);
+    const { phone, roomId, cards, openDoor } = await setUp();
+    await DoorLog.choose(phone.store, { roomId, date: '2025-12-29' });
+    const { see, present } = await openDoor('2025-12-29');
+    await see(cards[0]);
+    expect(present()).toBe(1);
     expect((await openDoor()).door.day.date).toBe(MONDAY);
   });
 });

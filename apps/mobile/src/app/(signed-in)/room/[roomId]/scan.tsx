@@ -30,6 +30,11 @@ export default function ScanScreen(): ReactElement | null {
     router.setParams({ date });
   }, [asked, date]);
 
+  function choose(picked: string): void {
+    log?.noteActivity(picked);
+    router.setParams({ date: picked });
+  }
+
   if (!log || !date) return null;
-  return <Scanner date={date} log={log} onDate={(picked) => router.setParams({ date: picked })} />;
+  return <Scanner date={date} log={log} onDate={choose} />;
 }
