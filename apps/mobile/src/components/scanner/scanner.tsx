@@ -173,7 +173,9 @@ export function Scanner({ date, log, onDate }: Props): ReactElement {
           <SyncNotices />
           <View style={styles.status}>
             <Heading>{byHand ? 'Participants' : 'Recent scans'}</Heading>
-            <SyncChip />
+            <View style={styles.rest}>
+              <SyncChip />
+            </View>
           </View>
           {byHand && <DayFilters list={list} filters={['all', 'present', 'unseen']} />}
         </>
@@ -184,10 +186,6 @@ export function Scanner({ date, log, onDate }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   button: { flex: 1 },
-  status: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: space.sm,
-    justifyContent: 'space-between',
-  },
+  status: { alignItems: 'center', flexDirection: 'row', gap: space.sm },
+  rest: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -271,10 +271,11 @@ test.each([
   expect(camera()).toBeDefined();
 });
 
-test('a code outside the preview, or across its edge, is not read', async () => {
+test('a code outside the preview, across its edge or in no known place is not read', async () => {
   await openScanner();
   await see(cards[0], -200);
   await see(cards[1], 220);
+  act(() => camera().props.onBarcodeScanned({ type: 'qr', data: cards[3], cornerPoints: [] }));
   await see(cards[2], 170);
   expect(counter()).toHaveTextContent('present 1 / total 13');
   expect(fill()).toHaveTextContent(/Singer 3/);

@@ -23,7 +23,8 @@ export function aimedPart(shown: Size): Part {
   return middleOf(shown, Math.min(side, shown.width), side);
 }
 
-/** Whether a code lies wholly in the panel, given its corners in the panel's own points. */
+/** Whether a code is known to lie wholly in the panel, given its corners in the panel's points. */
 export function isShown(corners: Point[], { width, height }: Size): boolean {
-  return corners.every(({ x, y }) => x >= 0 && y >= 0 && x <= width && y <= height);
+  const inside = ({ x, y }: Point): boolean => x >= 0 && y >= 0 && x <= width && y <= height;
+  return corners.length > 0 && corners.every(inside);
 }
