@@ -20,7 +20,7 @@ export function SyncChip(): ReactElement {
   const lines = Math.max(1, Math.floor(size.touch / lineHeight));
   return (
     <Tap onPress={openSyncSheet} style={[styles.chip, { backgroundColor: tint[tone].wash }]}>
-      <Icon aria-hidden color={tint[tone].ink} size={18} />
+      <Icon aria-hidden color={tint[tone].ink} size={18} style={styles.icon} />
       <AppText kind="label" ink={tone} numberOfLines={lines} style={styles.words}>
         {title}
       </AppText>
@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     paddingHorizontal: space.md,
   },
+  icon: { flexShrink: 0 },
   words: { flexShrink: 1 },
 });
