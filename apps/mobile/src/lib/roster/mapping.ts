@@ -55,7 +55,9 @@ function holdsIds({ role, index }: Column, people: Entry[], nameColumn: number):
     +filled[0] < 100 && mostOf(filled, (id, at) => +id < 2 || +id === +filled[at - 1] + 1);
   // Under a heading that says "ID", a slip or two is reported rather than held against the column.
   const slips = counts && filled.includes(filled[0], 1) ? 0 : Math.max(1, distinct / 20);
-  if (counts && role !== 'ownId' && (role !== 'plainId' || index < nameColumn)) return false;
+  // An export's own "id" stands before the names and has no leading zeros.
+  const isGiven = role === 'plainId' && (index > nameColumn || /^0\d/.test(filled[0]));
+  if (counts && role !== 'ownId' && !isGiven) return false;
   if (role === 'ownId' || role === 'plainId') return shared <= slips && shared < distinct;
   const isEven = (id: string): boolean =>
     id.length > 3 && Math.abs(id.length - filled[0].length) < 2;
