@@ -15,7 +15,8 @@ const paidOffAt = (shared.qrAttendanceWriteDebts ??= new Map<string, number>());
 
 /** When the account would be paid off after `count` more writes, or a 429. */
 function debtAfter(accountId: string, count: number): number {
-  const now = performance.now();
+  // Whole milliseconds keep the sums exact at the limit.
+  const now = Math.floor(performance.now());
   const due = Math.max(now, paidOffAt.get(accountId) ?? 0) + count * MS_PER_WRITE;
   const waitMs = due - now - WRITE_RATE.atOnce * MS_PER_WRITE;
   if (waitMs <= 0) return due;

@@ -25,7 +25,8 @@ function importRows({ phone, room }: OrganizerWithRoom, rows: unknown[], roomId 
 
 test('an account past its rate is told how long to wait, and can still pull', async () => {
   const [busy, other] = [await organizerWithRoom(1), await organizerWithRoom()];
-  let now = performance.now() + 60_000;
+  // Sums from this fraction round upwards, which must not cost the last import its place.
+  let now = 1_000_000.14;
   vi.spyOn(performance, 'now').mockImplementation(() => now);
   for (let sent = 0; sent < FULL_IMPORTS; sent++)
     expect((await importRows(busy, BLANK_ROWS)).status).toBe(200);
