@@ -15,8 +15,9 @@ let server: StandIn;
 beforeAll(async () => {
   // Limits this small split nearly every pull into pages, and many a push into batches.
   Object.assign(limits, { rowsPerPage: 6, opsPerCall: 5 });
+  // Before the database starts, or its timers overflow when the clock goes back by months.
+  vi.useFakeTimers({ toFake: ['Date'], now: new Date(TODAY) });
   server = await StandIn.start();
-  vi.useFakeTimers({ toFake: ['Date'] });
 });
 afterAll(() => server.close());
 
